@@ -1,0 +1,29 @@
+import {Text, type TextProps} from 'react-native';
+import {typography, type ColorToken, type TextVariant} from '../styles/theme';
+import {useTheme} from '../styles/themeContext';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const {colors} = useTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[
+        typography[variant],
+        {color: colors[color], textAlign: isCentered ? 'center' : undefined},
+        style,
+      ]}
+    />
+  );
+}
