@@ -1,0 +1,72 @@
+import type {ExpoConfig} from 'expo/config';
+
+const VARIANTS = {
+  development: {name: 'Hedgerow Dev', id: 'app.hedgerow.dev'},
+  production: {name: 'Hedgerow', id: 'app.hedgerow'},
+};
+
+const variantName: string = process.env.APP_VARIANT ?? 'development';
+if (variantName !== 'development' && variantName !== 'production') {
+  throw new Error(
+    `APP_VARIANT=${variantName}; expected development or production.`,
+  );
+}
+const variant = VARIANTS[variantName];
+
+/** Reads a setting that only a production build requires. */
+function readSetting(name: string): string | undefined {
+  if (variantName === 'production' && !process.env[name]) {
+    throw new Error(`${name} is required when APP_VARIANT=production.`);
+  }
+  return process.env[name];
+}
+
+const config: ExpoConfig = {
+  name: variant.name,
+  slug: 'hedgerow',
+  scheme: 'hedgerow',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './src/assets/brand/icon.png',
+  ios: {bundleIdentifier: variant.id},
+  android: {
+    package: variant.id,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './src/assets/brand/adaptiveIcon.png',
+      monochromeImage: './src/assets/brand/adaptiveIcon.png',
+      backgroundColor: '#806A5B',
+    },
+  },
+  plugins: [
+    'expo-localization',
+    ['expo-secure-store', {faceIDPermission: false}],
+    'expo-sqlite',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      {
+        image: './src/assets/brand/logo.png',
+        imageWidth: 120,
+        backgroundColor: '#FCFAF8',
+        dark: {backgroundColor: '#1C1815'},
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        iosGoogleMapsApiKey: readSetting('GOOGLE_MAPS_IOS_KEY'),
+        androidGoogleMapsApiKey: readSetting('GOOGLE_MAPS_ANDROID_KEY'),
+      },
+    ],
+  ],
+  extra: {
+    apiUrl: readSetting('API_URL'),
+    apiPort: process.env.API_PORT ?? '8000',
+  },
+};
+
+export default config;

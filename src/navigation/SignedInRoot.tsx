@@ -1,0 +1,47 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
+import {useErrorBoundary} from 'react-error-boundary';
+import {MenuProvider} from 'react-native-popup-menu';
+import {DialogProvider} from '../components/DialogProvider';
+import {AccountContext} from '../hooks/useAccount';
+import {useRuntime} from '../hooks/useRuntime';
+import {WorkspaceContext} from '../hooks/useWorkspace';
+import {ProfileSetupScreen} from '../screens/auth/ProfileSetupScreen';
+import type {Workspace} from '../services/workspace';
+import type {Account} from '../types/api';
+import {AppNavigator} from './AppNavigator';
+import {ThemedNavigationContainer} from './ThemedNavigationContainer';
+
+/** Opens the account's workspace and provides it to every signed-in screen. */
+export function SignedInRoot({account}: {account: Account}) {
+  const runtime = useRuntime();
+  const {showBoundary} = useErrorBoundary();
+  const [workspace, setWorkspace] = useState<Workspace | null>(null);
+
+  useEffect(() => {
+    runtime.getWorkspace(account.id).then(setWorkspace, showBoundary);
+  }, [runtime, account.id, showBoundary]);
+
+  if (!workspace) {
+    return null;
+  }
+  return (
+    <WorkspaceContext value={workspace}>
+      <AccountContext value={account}>
+        <QueryClientProvider client={workspace.queries.client}>
+          <DialogProvider>
+            <MenuProvider backHandler skipInstanceCheck>
+              {account.displayName === null ? (
+                <ProfileSetupScreen />
+              ) : (
+                <ThemedNavigationContainer>
+                  <AppNavigator />
+                </ThemedNavigationContainer>
+              )}
+            </MenuProvider>
+          </DialogProvider>
+        </QueryClientProvider>
+      </AccountContext>
+    </WorkspaceContext>
+  );
+}

@@ -1,0 +1,58 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon, type IconName} from '../components/Icon';
+import {useTheme} from '../styles/themeContext';
+import type {TabRoutes} from '../types/navigation';
+import {MapNavigator} from './MapNavigator';
+import {ProfileNavigator} from './ProfileNavigator';
+
+const TAB_BAR_HEIGHT = 60;
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function createTabOptions(
+  title: string,
+  icon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({focused}) => (
+      <Icon name={icon} color={focused ? 'text' : 'textSecondary'} />
+    ),
+  };
+}
+
+export function TabNavigator() {
+  const {colors} = useTheme();
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({navigation}) => ({
+        headerShown: false,
+        tabBarActiveTintColor: colors.text,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: {
+          fontSize: 12,
+          lineHeight: 16,
+          fontWeight: navigation.isFocused() ? '700' : '400',
+        },
+        tabBarStyle: {height: TAB_BAR_HEIGHT + bottom, paddingTop: 2},
+      })}>
+      <Tab.Screen
+        name="MapTab"
+        component={MapNavigator}
+        options={createTabOptions('Map', 'map')}
+      />
+      <Tab.Screen
+        name="ProfileTab"
+        component={ProfileNavigator}
+        options={createTabOptions('Profile', 'person')}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,23 @@
+import {ApiError} from './apiError';
+
+const MESSAGES: Record<string, string> = {
+  offline: "You're offline. Connect and try again.",
+  unreachable: "Couldn't reach Hedgerow. Check your connection and try again.",
+  timeout: 'The connection is too slow. Try again.',
+  service_unavailable: "Hedgerow isn't available right now. Try again soon.",
+  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  token_invalid: 'Sign in again to continue.',
+  invalid_credentials: "That e-mail and password don't match.",
+  email_taken: 'That e-mail already has an account. Sign in instead.',
+  forbidden: "You don't have permission to do that.",
+  not_found: 'This was deleted or is no longer shared with you.',
+  version_conflict: 'Changed by someone else. Open it again and retry.',
+  validation_failed: "Something you entered isn't valid. Check it and retry.",
+  payload_too_large: 'This is too large to send.',
+};
+
+/** Returns the sentence that tells the user why an action failed. */
+export function getErrorMessage(error: unknown): string {
+  const message = error instanceof ApiError ? MESSAGES[error.code] : undefined;
+  return message ?? 'Something went wrong. Try again.';
+}

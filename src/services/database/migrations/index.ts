@@ -1,0 +1,9 @@
+import {createDrafts} from './createDrafts';
+
+export interface Migration {
+  name: string;
+  statements: string[];
+}
+
+/** Applied in order, once per database. Append new ones; never edit a released one. */
+export const MIGRATIONS: Migration[] = [createDrafts];

@@ -1,0 +1,46 @@
+import type {NetworkStore} from '../store/networkStore';
+import {removeUserStorageKeys} from '../store/persistedStore';
+import {
+  createAuthorizedClient,
+  type ApiClient,
+  type Authorizer,
+} from './api/client';
+import {openQueryCache} from './api/queryCache';
+import {eraseDatabase, openUserDatabase} from './database/openDatabase';
+import type {DeviceServices} from './device/types';
+
+interface WorkspaceOptions {
+  userId: string;
+  device: DeviceServices;
+  networkStore: NetworkStore;
+  publicApi: ApiClient;
+  authorize: Authorizer;
+}
+
+/** Opens the data and services of one signed-in user. Needs no React tree. */
+export async function openWorkspace({
+  userId,
+  device,
+  publicApi,
+  authorize,
+}: WorkspaceOptions) {
+  const api = createAuthorizedClient(publicApi, authorize);
+  const database = await openUserDatabase(device.sqlite, userId);
+  const queries = await openQueryCache(userId);
+
+  return {userId, api, authorize, database, queries};
+}
+
+export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
+
+/** Stops the workspace's services and deletes what the server can send again. Tracks and drafts stay. */
+export async function purgeCachedData(workspace: Workspace): Promise<void> {
+  await workspace.queries.purge();
+}
+
+/** Deletes everything that the phone holds for the workspace's user. */
+export async function eraseUserData(workspace: Workspace): Promise<void> {
+  await purgeCachedData(workspace);
+  await eraseDatabase(workspace.database);
+  await removeUserStorageKeys(workspace.userId);
+}

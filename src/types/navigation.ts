@@ -1,0 +1,40 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type AuthRoutes = {
+  SignIn: undefined;
+  Register: undefined;
+};
+
+export type MapRoutes = {
+  Map: undefined;
+};
+
+export type ProfileRoutes = {
+  Profile: undefined;
+};
+
+export type TabRoutes = {
+  MapTab: NavigatorScreenParams<MapRoutes> | undefined;
+  ProfileTab: NavigatorScreenParams<ProfileRoutes> | undefined;
+};
+
+/** The tabs, and the screens that cover them. */
+export type AppRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  PointEditor: {pointId: string};
+};
+
+export type AuthScreenProps<Name extends keyof AuthRoutes> =
+  NativeStackScreenProps<AuthRoutes, Name>;
+
+export type AppScreenProps<Name extends keyof AppRoutes> =
+  NativeStackScreenProps<AppRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // Types the result of useNavigation().
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends AppRoutes {}
+  }
+}
