@@ -1,0 +1,4 @@
+/** The build of sql.js that embeds its WebAssembly binary. */
+declare module 'sql.js/dist/sql-wasm-inline.js' {
+  export {default} from 'sql.js';
+}
