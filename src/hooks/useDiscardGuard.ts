@@ -1,11 +1,22 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
-import {useDialogs} from './useDialogs';
+import {useDialogs, type DialogOption} from './useDialogs';
+
+type LeaveOption = DialogOption<'discard' | 'keepDraft'>;
+
+const DISCARD: LeaveOption = {
+  value: 'discard',
+  label: 'Discard',
+  variant: 'danger',
+};
+const KEEP_DRAFT: LeaveOption = {value: 'keepDraft', label: 'Keep as draft'};
 
 interface DiscardGuardOptions {
   isDirty: boolean;
   /** Names what will be lost. */
   message: string;
+  /** Also offers to leave without calling `onDiscard`. */
+  canKeepDraft?: boolean;
   onDiscard?(): void;
 }
 
@@ -16,25 +27,27 @@ interface DiscardGuardOptions {
 export function useDiscardGuard({
   isDirty,
   message,
+  canKeepDraft = false,
   onDiscard,
 }: DiscardGuardOptions): (leave?: () => void) => void {
   const navigation = useNavigation();
-  const {confirmAction} = useDialogs();
+  const {chooseOption} = useDialogs();
   const isBypassed = useRef(false);
 
   usePreventRemove(isDirty, async ({data}) => {
     if (!isBypassed.current) {
-      const isConfirmed = await confirmAction({
+      const choice = await chooseOption({
         title: 'Discard changes?',
         message,
-        confirmLabel: 'Discard',
+        options: canKeepDraft ? [DISCARD, KEEP_DRAFT] : [DISCARD],
         cancelLabel: 'Keep editing',
-        isDestructive: true,
       });
-      if (!isConfirmed) {
+      if (choice === null) {
         return;
       }
-      onDiscard?.();
+      if (choice === 'discard') {
+        onDiscard?.();
+      }
     }
     navigation.dispatch(data.action);
   });

@@ -8,6 +8,7 @@ import {
 import {openQueryCache} from './api/queryCache';
 import {eraseDatabase, openUserDatabase} from './database/openDatabase';
 import type {DeviceServices} from './device/types';
+import {openDraftRepository} from './drafts';
 
 interface WorkspaceOptions {
   userId: string;
@@ -27,8 +28,9 @@ export async function openWorkspace({
   const api = createAuthorizedClient(publicApi, authorize);
   const database = await openUserDatabase(device.sqlite, userId);
   const queries = await openQueryCache(userId);
+  const drafts = await openDraftRepository(database);
 
-  return {userId, api, authorize, database, queries};
+  return {userId, api, authorize, database, queries, drafts};
 }
 
 export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;

@@ -1,0 +1,38 @@
+import {createStore, type StoreApi} from 'zustand';
+import type {Draft} from '../types/draft';
+import type {SqlDatabase} from './device/types/storage';
+
+export interface DraftRepository {
+  /** The drafts by id. It changes before the database does. */
+  store: StoreApi<Record<string, Draft>>;
+  saveDraft(draft: Draft): Promise<void>;
+  deleteDraft(draftId: string): Promise<void>;
+}
+
+export async function openDraftRepository(
+  database: SqlDatabase,
+): Promise<DraftRepository> {
+  const rows = await database.queryRows<{id: string; json: string}>(
+    'SELECT id, json FROM drafts',
+  );
+  const store = createStore<Record<string, Draft>>(() =>
+    Object.fromEntries(rows.map(row => [row.id, JSON.parse(row.json)])),
+  );
+  return {
+    store,
+    saveDraft(draft) {
+      store.setState({[draft.id]: draft});
+      return database.executeStatement(
+        'INSERT OR REPLACE INTO drafts (id, json) VALUES (?, ?)',
+        [draft.id, JSON.stringify(draft)],
+      );
+    },
+    deleteDraft(draftId) {
+      const {[draftId]: _deleted, ...remainingDrafts} = store.getState();
+      store.setState(remainingDrafts, true);
+      return database.executeStatement('DELETE FROM drafts WHERE id = ?', [
+        draftId,
+      ]);
+    },
+  };
+}

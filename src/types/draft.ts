@@ -1,0 +1,19 @@
+import type {PointFormValues} from '../utils/pointForm';
+import type {Point} from './api';
+
+/** The version of a point that an edit started from. */
+export type EditBase = Pick<
+  Point,
+  'id' | 'kind' | 'version' | 'name' | 'fields'
+>;
+
+/** An unsent edit. Its id is the point's. */
+export interface EditDraft {
+  kind: 'edit';
+  id: string;
+  updatedAt: number;
+  base: EditBase;
+  values: PointFormValues;
+}
+
+export type Draft = EditDraft;

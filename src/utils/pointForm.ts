@@ -1,0 +1,142 @@
+import type {PointField} from '../types/api';
+import {parseDecimalInput} from './decimalInput';
+import type {DecimalSeparator} from './formatting';
+import {areValuesEqual, type PointContent} from './pointChanges';
+import {getLabelKey, MAX_POINT_NAME_LENGTH} from './pointRules';
+import {normalizeText} from './text';
+import {findTextError} from './validation';
+
+const MAX_TEXT_VALUE_LENGTH = 10_000;
+
+export type FieldDefinition = Omit<PointField, 'value'>;
+
+/** What the user entered for a field: text as typed, or media ids. */
+export type FieldInput = string | string[];
+
+export interface PointFormValues {
+  name: string;
+  fields: FieldDefinition[];
+  /** By field id. */
+  inputs: Record<string, FieldInput>;
+}
+
+export interface PointFormErrors {
+  name?: string;
+  /** By field id. */
+  inputs?: Record<string, string>;
+}
+
+export function createFieldInput(
+  {type, value}: Pick<PointField, 'type' | 'value'>,
+  separator: DecimalSeparator,
+): FieldInput {
+  return type === 'number' && typeof value === 'string'
+    ? value.replace('.', separator)
+    : (value ?? '');
+}
+
+export function createFormValues(
+  {name, fields}: PointContent,
+  separator: DecimalSeparator,
+): PointFormValues {
+  return {
+    name,
+    fields: fields.map(({id, label, type}) => ({id, label, type})),
+    inputs: Object.fromEntries(
+      fields.map(field => [field.id, createFieldInput(field, separator)]),
+    ),
+  };
+}
+
+function parseFieldInput(
+  {type}: FieldDefinition,
+  input: FieldInput,
+  separator: DecimalSeparator,
+): {value: PointField['value']} | {error: string} {
+  if (Array.isArray(input)) {
+    return {value: input.length > 0 ? input : null};
+  }
+  if (type === 'number') {
+    return parseDecimalInput(input, separator);
+  }
+  const error = findTextError(input, {maxLength: MAX_TEXT_VALUE_LENGTH});
+  return error ? {error} : {value: normalizeText(input) || null};
+}
+
+/** Converts the form to API values. `content` is complete only when `errors` is empty. */
+export function parseFormValues(
+  values: PointFormValues,
+  separator: DecimalSeparator,
+): {content: PointContent; errors: PointFormErrors} {
+  const errors: PointFormErrors = {};
+  const fields: PointField[] = [];
+  for (const field of values.fields) {
+    const input = values.inputs[field.id] ?? '';
+    const result = parseFieldInput(field, input, separator);
+    if ('error' in result) {
+      errors.inputs = {...errors.inputs, [field.id]: result.error};
+    } else {
+      fields.push({...field, value: result.value});
+    }
+  }
+  const nameError = findTextError(values.name, {
+    maxLength: MAX_POINT_NAME_LENGTH,
+    requiredMessage: 'Enter a name.',
+  });
+  if (nameError) {
+    errors.name = nameError;
+  }
+  return {content: {name: normalizeText(values.name), fields}, errors};
+}
+
+/** Converts the server's `fields.<index>.…` paths, which index `sentFields`, to form errors. */
+export function convertServerErrors(
+  fieldErrors: Record<string, string>,
+  sentFields: {id: string}[],
+): PointFormErrors {
+  const errors: PointFormErrors = {};
+  for (const [path, message] of Object.entries(fieldErrors)) {
+    const [property, index] = path.split('.');
+    const field = property === 'fields' ? sentFields[Number(index)] : undefined;
+    if (field) {
+      errors.inputs = {...errors.inputs, [field.id]: message};
+    } else if (property === 'name') {
+      errors.name = message;
+    }
+  }
+  return errors;
+}
+
+/** Returns the fields whose input differs from `initialValues`, new ones included. */
+export function listEditedFields(
+  initialValues: PointFormValues,
+  values: PointFormValues,
+): FieldDefinition[] {
+  return values.fields.filter(
+    ({id}) => !areValuesEqual(values.inputs[id], initialValues.inputs[id]),
+  );
+}
+
+/** Enters `fields` of `source` into `target`, in its items of the same label and type or in new ones. */
+export function copyFieldInputs(
+  fields: FieldDefinition[],
+  source: PointFormValues,
+  target: PointFormValues,
+): PointFormValues {
+  const result = {
+    ...target,
+    fields: [...target.fields],
+    inputs: {...target.inputs},
+  };
+  for (const field of fields) {
+    const match = target.fields.find(
+      ({label, type}) =>
+        type === field.type && getLabelKey(label) === getLabelKey(field.label),
+    );
+    if (!match) {
+      result.fields.push(field);
+    }
+    result.inputs[(match ?? field).id] = source.inputs[field.id] ?? '';
+  }
+  return result;
+}

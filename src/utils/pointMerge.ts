@@ -1,0 +1,114 @@
+import type {FieldType, PointField} from '../types/api';
+import {
+  areValuesEqual,
+  indexFields,
+  isOrderChanged,
+  type PointContent,
+} from './pointChanges';
+import {getLabelKey} from './pointRules';
+
+type FieldValue = PointField['value'];
+
+/** A name or value that both people changed. `undefined` is a deleted item. */
+export interface ValueConflict {
+  label: string;
+  type: FieldType;
+  mine: FieldValue | undefined;
+  theirs: FieldValue | undefined;
+}
+
+export interface MergeResult {
+  merged: PointContent;
+  conflicts: ValueConflict[];
+}
+
+function toIdList(value: FieldValue | undefined): string[] {
+  return Array.isArray(value) ? value : [];
+}
+
+/** Applies my additions and removals of media to their list. */
+function mergeMediaIds(base: string[], mine: string[], theirs: string[]) {
+  const ids = [
+    ...theirs.filter(id => mine.includes(id) || !base.includes(id)),
+    ...mine.filter(id => !base.includes(id) && !theirs.includes(id)),
+  ];
+  return ids.length > 0 ? ids : null;
+}
+
+/** Gives a field that both people added, with one label and type, their id. */
+function adoptTheirIds(
+  base: PointContent,
+  mine: PointContent,
+  theirs: PointContent,
+): PointField[] {
+  const baseFields = indexFields(base.fields);
+  const theirAdditions = theirs.fields.filter(({id}) => !baseFields.has(id));
+  return mine.fields.map(field => {
+    const twin = theirAdditions.find(
+      ({label, type}) =>
+        type === field.type && getLabelKey(label) === getLabelKey(field.label),
+    );
+    return twin && !baseFields.has(field.id)
+      ? {...twin, value: field.value ?? twin.value}
+      : field;
+  });
+}
+
+/**
+ * Applies the changes from `base` to `mine` on top of `theirs`. My value wins
+ * each conflict, and whatever only they changed survives.
+ */
+export function mergePointContent(
+  base: PointContent,
+  mine: PointContent,
+  theirs: PointContent,
+): MergeResult {
+  const baseFields = indexFields(base.fields);
+  const myFields = indexFields(adoptTheirIds(base, mine, theirs));
+  const theirFields = indexFields(theirs.fields);
+  const conflicts: ValueConflict[] = [];
+
+  function recordConflict(baseValue: unknown, conflict: ValueConflict): void {
+    if (
+      !areValuesEqual(conflict.theirs, baseValue) &&
+      !areValuesEqual(conflict.theirs, conflict.mine)
+    ) {
+      conflicts.push(conflict);
+    }
+  }
+
+  function mergeField(id: string): PointField | undefined {
+    const baseValue = baseFields.get(id)?.value;
+    const myField = myFields.get(id);
+    const theirField = theirFields.get(id);
+    if (areValuesEqual(myField?.value, baseValue)) {
+      return theirField;
+    }
+    const {label, type} = (myField ?? theirField)!;
+    const [myValue, theirValue] = [myField?.value, theirField?.value];
+    if (myField && [baseValue, myValue].some(Array.isArray)) {
+      const value = mergeMediaIds(
+        toIdList(baseValue),
+        toIdList(myValue),
+        toIdList(theirValue),
+      );
+      return {...myField, value};
+    }
+    recordConflict(baseValue, {label, type, mine: myValue, theirs: theirValue});
+    return myField;
+  }
+
+  const isRenamed = mine.name !== base.name;
+  if (isRenamed) {
+    const names = {mine: mine.name, theirs: theirs.name};
+    recordConflict(base.name, {label: 'Name', type: 'text', ...names});
+  }
+  const orderedIds = isOrderChanged(base, mine)
+    ? new Set([...myFields.keys(), ...theirFields.keys()])
+    : new Set([...theirFields.keys(), ...myFields.keys()]);
+  const fields = [...orderedIds].flatMap(id => mergeField(id) ?? []);
+  return {
+    merged: {name: isRenamed ? mine.name : theirs.name, fields},
+    conflicts,
+  };
+}
