@@ -30,10 +30,22 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './src/assets/brand/icon.png',
-  ios: {bundleIdentifier: variant.id},
+  ios: {
+    bundleIdentifier: variant.id,
+    infoPlist: {
+      NSCameraUsageDescription:
+        'Take photos and videos of your plots for posts and items.',
+      NSMicrophoneUsageDescription: 'Record sound with your videos.',
+      NSPhotoLibraryUsageDescription:
+        'Add photos and videos from your library to posts and items.',
+      NSPhotoLibraryAddUsageDescription:
+        'Save photos and videos from Hedgerow to your library.',
+    },
+  },
   android: {
     package: variant.id,
     allowBackup: false,
+    permissions: ['android.permission.CAMERA'],
     adaptiveIcon: {
       foregroundImage: './src/assets/brand/adaptiveIcon.png',
       monochromeImage: './src/assets/brand/adaptiveIcon.png',
@@ -44,7 +56,9 @@ const config: ExpoConfig = {
     'expo-localization',
     ['expo-secure-store', {faceIDPermission: false}],
     'expo-sqlite',
+    'expo-video',
     'expo-web-browser',
+    ['react-native-permissions', {iosPermissions: ['Camera']}],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

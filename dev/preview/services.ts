@@ -1,7 +1,10 @@
 import type {DeviceServices} from '../../src/services/device/types';
 import {getApiUrl} from './apiUrl';
+import {previewFiles, previewSharing} from './files';
+import {previewCompression, previewPickers} from './media';
 import {previewNetwork} from './network';
 import {PreviewDatePicker} from './PreviewDatePicker';
+import {PreviewVideoPlayer} from './PreviewVideoPlayer';
 import {previewSecureStorage} from './secureStorage';
 import {previewSqlite} from './sqlite';
 
@@ -10,5 +13,11 @@ export const previewServices: DeviceServices = {
   secureStorage: previewSecureStorage,
   sqlite: previewSqlite,
   network: previewNetwork,
+  files: previewFiles,
+  sharing: previewSharing,
+  pickers: previewPickers,
+  compression: previewCompression,
+  openSettings: async () => window.alert('A phone opens its settings here.'),
+  VideoPlayer: PreviewVideoPlayer,
   DatePicker: PreviewDatePicker,
 };

@@ -9,6 +9,8 @@ import {openQueryCache} from './api/queryCache';
 import {eraseDatabase, openUserDatabase} from './database/openDatabase';
 import type {DeviceServices} from './device/types';
 import {openDraftRepository} from './drafts';
+import {createFileTransfers} from './files/fileTransfers';
+import {removeUserFiles} from './files/userPaths';
 
 interface WorkspaceOptions {
   userId: string;
@@ -22,6 +24,7 @@ interface WorkspaceOptions {
 export async function openWorkspace({
   userId,
   device,
+  networkStore,
   publicApi,
   authorize,
 }: WorkspaceOptions) {
@@ -29,8 +32,24 @@ export async function openWorkspace({
   const database = await openUserDatabase(device.sqlite, userId);
   const queries = await openQueryCache(userId);
   const drafts = await openDraftRepository(database);
+  const {files} = device;
+  const fileTransfers = createFileTransfers({
+    files,
+    baseUrl: device.httpDefaults.baseURL,
+    authorize,
+    getIsOnline: () => networkStore.getState().isOnline,
+  });
 
-  return {userId, api, authorize, database, queries, drafts};
+  return {
+    userId,
+    api,
+    authorize,
+    database,
+    queries,
+    drafts,
+    files,
+    fileTransfers,
+  };
 }
 
 export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
@@ -38,6 +57,7 @@ export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
 /** Stops the workspace's services and deletes what the server can send again. Tracks and drafts stay. */
 export async function purgeCachedData(workspace: Workspace): Promise<void> {
   await workspace.queries.purge();
+  await removeUserFiles(workspace.files, 'cache', workspace.userId);
 }
 
 /** Deletes everything that the phone holds for the workspace's user. */
@@ -45,4 +65,5 @@ export async function eraseUserData(workspace: Workspace): Promise<void> {
   await purgeCachedData(workspace);
   await eraseDatabase(workspace.database);
   await removeUserStorageKeys(workspace.userId);
+  await removeUserFiles(workspace.files, 'documents', workspace.userId);
 }

@@ -1,8 +1,14 @@
+import {openSettings} from 'expo-linking';
 import type {DeviceServices} from '../types';
 import {getApiUrl} from './apiUrl';
+import {nativeCompression} from './compression';
+import {nativeFiles} from './files';
 import {NativeDatePicker} from './NativeDatePicker';
+import {NativeVideoPlayer} from './NativeVideoPlayer';
 import {nativeNetwork} from './network';
+import {nativePickers} from './pickers';
 import {nativeSecureStorage} from './secureStorage';
+import {nativeSharing} from './sharing';
 import {nativeSqlite} from './sqlite';
 
 export const nativeServices: DeviceServices = {
@@ -10,5 +16,11 @@ export const nativeServices: DeviceServices = {
   secureStorage: nativeSecureStorage,
   sqlite: nativeSqlite,
   network: nativeNetwork,
+  files: nativeFiles,
+  sharing: nativeSharing,
+  pickers: nativePickers,
+  compression: nativeCompression,
+  openSettings,
+  VideoPlayer: NativeVideoPlayer,
   DatePicker: NativeDatePicker,
 };

@@ -1,6 +1,12 @@
 import type {CreateAxiosDefaults} from 'axios';
 import type {ComponentType} from 'react';
 import type {DatePickerProps} from './datePicker';
+import type {FileService, SharingService} from './files';
+import type {
+  CompressionService,
+  PickerService,
+  VideoPlayerProps,
+} from './media';
 import type {NetworkService} from './network';
 import type {SecureStorage, SqliteService} from './storage';
 
@@ -11,6 +17,14 @@ export interface DeviceServices {
   secureStorage: SecureStorage;
   sqlite: SqliteService;
   network: NetworkService;
+  files: FileService;
+  sharing: SharingService;
+  pickers: PickerService;
+  compression: CompressionService;
+  /** Opens the app's page in the system's settings. */
+  openSettings(): Promise<void>;
+  /** Fills its parent and starts playing when mounted. */
+  VideoPlayer: ComponentType<VideoPlayerProps>;
   /** Opens when mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 }
