@@ -45,6 +45,8 @@ const config: ExpoConfig = {
   android: {
     package: variant.id,
     allowBackup: false,
+    // The tracking task is a persisted job, and its service shows a notification.
+    permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'],
     permissions: ['android.permission.CAMERA'],
     adaptiveIcon: {
       foregroundImage: './src/assets/brand/adaptiveIcon.png',
@@ -54,6 +56,19 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-localization',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Hedgerow shows where you are on the map and records the tracks that you start.',
+        locationAlwaysAndWhenInUsePermission:
+          'Hedgerow keeps recording a track that you started while your phone is in your pocket.',
+        locationAlwaysPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
     ['expo-secure-store', {faceIDPermission: false}],
     'expo-sqlite',
     'expo-video',

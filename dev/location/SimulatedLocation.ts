@@ -19,7 +19,6 @@ export class SimulatedLocation implements LocationService {
   /** Reported to each new watch. Null simulates a phone with no signal. */
   position: Coordinates | null = DEFAULT_POSITION;
   isTaskRunning = false;
-  settingsOpenCount = 0;
   private readonly listeners = new Set<(fix: LocationFix) => void>();
   private taskHandler: LocationTaskHandler | null = null;
 
@@ -85,10 +84,6 @@ export class SimulatedLocation implements LocationService {
     return this.isSwitchedOn;
   }
 
-  async openSettings(): Promise<void> {
-    this.settingsOpenCount += 1;
-  }
-
   async watchPosition(
     listener: (fix: LocationFix) => void,
   ): Promise<() => void> {
@@ -117,7 +112,9 @@ export class SimulatedLocation implements LocationService {
 
   private assertGranted(): void {
     if (!this.isGranted) {
-      throw new Error(`Location is not granted: permission=${this.permission}.`);
+      throw new Error(
+        `Location is not granted: permission=${this.permission}.`,
+      );
     }
   }
 }

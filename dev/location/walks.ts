@@ -42,7 +42,11 @@ export function generateWalk({
   const stepM = distanceM / stepCount;
   let position = {lat: from.lat, lng: from.lng};
   return Array.from({length: stepCount + 1}, (_, index) => {
-    const fix = {...position, accuracyM: 4, timestamp: startedAt + index * 1000};
+    const fix = {
+      ...position,
+      accuracyM: 4,
+      timestamp: startedAt + index * 1000,
+    };
     const phase = (2 * Math.PI * index * stepM) / MEANDER_WAVELENGTH_M;
     const heading = ((bearing + meander * Math.sin(phase)) * Math.PI) / 180;
     position = offsetPosition(

@@ -2,6 +2,7 @@ import type {DeviceServices} from '../../src/services/device/types';
 import {getApiUrl} from './apiUrl';
 import {previewFiles, previewSharing} from './files';
 import {previewCompression, previewPickers} from './media';
+import {previewLocation} from './location';
 import {previewNetwork} from './network';
 import {PreviewDatePicker} from './PreviewDatePicker';
 import {PreviewVideoPlayer} from './PreviewVideoPlayer';
@@ -13,6 +14,7 @@ export const previewServices: DeviceServices = {
   secureStorage: previewSecureStorage,
   sqlite: previewSqlite,
   network: previewNetwork,
+  location: previewLocation,
   files: previewFiles,
   sharing: previewSharing,
   pickers: previewPickers,

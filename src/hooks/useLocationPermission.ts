@@ -21,7 +21,7 @@ export function useLocationPermission(): LocationPermission {
 
 /** Returns functions that obtain location access and tell the user what prevents it. */
 export function useLocationAccess() {
-  const {location} = useDevice();
+  const {location, openSettings} = useDevice();
   const queryClient = useQueryClient();
   const {chooseOption} = useDialogs();
 
@@ -33,7 +33,7 @@ export function useLocationAccess() {
       cancelLabel: 'Not now',
     });
     if (choice) {
-      await location.openSettings();
+      await openSettings();
     }
   }
 
@@ -68,7 +68,7 @@ export function useLocationAccess() {
       ],
     });
     if (choice === 'settings') {
-      await location.openSettings();
+      await openSettings();
     }
     return choice === 'continue';
   }

@@ -75,11 +75,6 @@ export class PreviewLocation extends SimulatedLocation {
     );
   }
 
-  override async openSettings(): Promise<void> {
-    await super.openSettings();
-    console.info('A phone opens its settings here.');
-  }
-
   private applyMode(mode: LocationMode): void {
     this.mode = mode;
     this.isSwitchedOn = mode !== 'switchedOff';

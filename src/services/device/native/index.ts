@@ -3,6 +3,7 @@ import type {DeviceServices} from '../types';
 import {getApiUrl} from './apiUrl';
 import {nativeCompression} from './compression';
 import {nativeFiles} from './files';
+import {nativeLocation} from './location';
 import {NativeDatePicker} from './NativeDatePicker';
 import {NativeVideoPlayer} from './NativeVideoPlayer';
 import {nativeNetwork} from './network';
@@ -16,6 +17,7 @@ export const nativeServices: DeviceServices = {
   secureStorage: nativeSecureStorage,
   sqlite: nativeSqlite,
   network: nativeNetwork,
+  location: nativeLocation,
   files: nativeFiles,
   sharing: nativeSharing,
   pickers: nativePickers,

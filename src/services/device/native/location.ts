@@ -1,4 +1,3 @@
-import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import {PermissionsAndroid, Platform} from 'react-native';
@@ -79,7 +78,6 @@ export const nativeLocation: LocationService = {
     await Location.requestBackgroundPermissionsAsync();
   },
   isEnabled: () => Location.hasServicesEnabledAsync(),
-  openSettings: () => Linking.openSettings(),
   async watchPosition(listener) {
     const subscription = await Location.watchPositionAsync(
       UPDATE_OPTIONS,

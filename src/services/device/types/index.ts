@@ -2,6 +2,7 @@ import type {CreateAxiosDefaults} from 'axios';
 import type {ComponentType} from 'react';
 import type {DatePickerProps} from './datePicker';
 import type {FileService, SharingService} from './files';
+import type {LocationService} from './location';
 import type {
   CompressionService,
   PickerService,
@@ -17,6 +18,7 @@ export interface DeviceServices {
   secureStorage: SecureStorage;
   sqlite: SqliteService;
   network: NetworkService;
+  location: LocationService;
   files: FileService;
   sharing: SharingService;
   pickers: PickerService;

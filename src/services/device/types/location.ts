@@ -1,10 +1,7 @@
 import type {LocationFix} from '../../../types/location';
 
 export type LocationPermission =
-  | 'undetermined'
-  | 'denied'
-  | 'approximate'
-  | 'precise';
+  'undetermined' | 'denied' | 'approximate' | 'precise';
 
 export interface LocationTaskHandler {
   handleFixes(fixes: LocationFix[]): Promise<void>;
@@ -21,7 +18,6 @@ export interface LocationService {
   requestAlwaysPermission(): Promise<void>;
   /** False when location is switched off or the phone has no provider. */
   isEnabled(): Promise<boolean>;
-  openSettings(): Promise<void>;
   /** Delivers fixes while the app is on screen. Resolves to the unsubscribe function. */
   watchPosition(listener: (fix: LocationFix) => void): Promise<() => void>;
   /** Must be called while the entry module loads: the system may launch the app only to run the task. */
