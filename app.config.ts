@@ -45,9 +45,12 @@ const config: ExpoConfig = {
   android: {
     package: variant.id,
     allowBackup: false,
-    // The tracking task is a persisted job, and its service shows a notification.
-    permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'],
-    permissions: ['android.permission.CAMERA'],
+    permissions: [
+      'android.permission.CAMERA',
+      // The tracking task is a persisted job, and its service shows a notification.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.POST_NOTIFICATIONS',
+    ],
     adaptiveIcon: {
       foregroundImage: './src/assets/brand/adaptiveIcon.png',
       monochromeImage: './src/assets/brand/adaptiveIcon.png',
