@@ -1,0 +1,33 @@
+from datetime import timedelta
+
+from celery import Celery
+
+from hedgerow.auth.tasks import delete_expired_credentials
+from hedgerow.core.resources import Resources
+from hedgerow.core.settings import Settings
+from hedgerow.core.tasks import Task, get_task_name
+from hedgerow.models import import_models
+
+# Every task, with its interval if it also runs periodically.
+TASKS: dict[Task[...], timedelta | None] = {
+    delete_expired_credentials: timedelta(hours=1),
+}
+
+
+def create_celery_app(settings: Settings) -> Celery:
+    import_models()
+    resources = Resources(settings)
+    for task, interval in TASKS.items():
+        _register_task(resources, task, interval)
+    return resources.celery
+
+
+def _register_task(resources: Resources, task: Task[...], interval: timedelta | None) -> None:
+    name = get_task_name(task)
+
+    @resources.celery.task(name=name, shared=False)
+    def run_task(*args: object, **kwargs: object) -> None:
+        task(resources, *args, **kwargs)
+
+    if interval:
+        resources.celery.conf.beat_schedule[name] = {"task": name, "schedule": interval}

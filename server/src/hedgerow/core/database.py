@@ -1,0 +1,40 @@
+import logging
+from collections.abc import Callable
+
+from sqlalchemy import Engine, create_engine
+from sqlalchemy.orm import Session
+
+logger = logging.getLogger(__name__)
+
+POOL_SIZE = 16
+# Reserved for short transactions outside `DatabaseSession`, such as those of uploads and sockets.
+POOL_OVERFLOW = 8
+AFTER_COMMIT_KEY = "after_commit"
+
+
+def create_database_engine(database_url: str) -> Engine:
+    # With READ COMMITTED, a statement that follows a row lock sees the previous holder's writes.
+    return create_engine(
+        database_url,
+        isolation_level="READ COMMITTED",
+        pool_size=POOL_SIZE,
+        max_overflow=POOL_OVERFLOW,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={"charset": "utf8mb4", "connect_timeout": 5},
+    )
+
+
+def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
+    """Run `callback` once the transaction has committed, and never if it rolls back."""
+    session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
+
+
+def commit_transaction(session: Session) -> None:
+    """Commit, then run the callbacks. A failing callback is logged, since the write is durable."""
+    session.commit()
+    for callback in session.info.pop(AFTER_COMMIT_KEY, []):
+        try:
+            callback()
+        except Exception as error:
+            logger.warning("After-commit callback %r failed: %r", callback, error)

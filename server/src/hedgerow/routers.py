@@ -1,0 +1,21 @@
+from hedgerow.auth.router import router as auth_router
+from hedgerow.friendships.router import router as friendships_router
+from hedgerow.groups.router import router as groups_router
+from hedgerow.health.router import router as health_router
+from hedgerow.history.router import router as history_router
+from hedgerow.points.router import router as points_router
+from hedgerow.shares.router import router as shares_router
+from hedgerow.sync.router import router as sync_router
+from hedgerow.users.router import router as users_router
+
+ROUTERS = [
+    points_router,
+    sync_router,
+    history_router,
+    auth_router,
+    users_router,
+    friendships_router,
+    groups_router,
+    shares_router,
+    health_router,
+]
