@@ -1,0 +1,44 @@
+import type {Context, Hono} from 'hono';
+import type {Account, AccountUpdate} from '../../../src/types/api';
+import {requireFound} from '../errors';
+import type {State} from '../state';
+import {getCallerId} from '../tokens';
+import {parseText} from '../validation';
+
+export interface UserRecord {
+  id: string;
+  email: string;
+  password: string | null;
+  displayName: string | null;
+  bio: string;
+  avatarMediaId: string | null;
+  createdAt: string;
+}
+
+export function getCaller(state: State, context: Context): UserRecord {
+  return requireFound(state.users.get(getCallerId(state, context)));
+}
+
+export function serializeAccount({password, ...user}: UserRecord): Account {
+  return {...user, hasPassword: password !== null};
+}
+
+export function addUserRoutes(app: Hono, state: State): void {
+  app.get('/users/me', context =>
+    context.json(serializeAccount(getCaller(state, context))),
+  );
+
+  app.patch('/users/me', async context => {
+    const user = getCaller(state, context);
+    const changes = await context.req.json<AccountUpdate>();
+    const {displayName, bio} = changes;
+    Object.assign(user, changes, {
+      displayName:
+        typeof displayName === 'string'
+          ? parseText('displayName', displayName, 1, 40)
+          : user.displayName,
+      bio: parseText('bio', bio ?? user.bio, 0, 200),
+    });
+    return context.json(serializeAccount(user));
+  });
+}

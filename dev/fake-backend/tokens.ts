@@ -1,0 +1,102 @@
+import type {Context} from 'hono';
+import {jwtDecode} from 'jwt-decode';
+import {randomUUID} from 'node:crypto';
+import type {Tokens} from '../../src/types/api';
+import {HttpError} from './errors';
+import type {State} from './state';
+
+/** The tokens that descend from one sign-in. Deleting the family revokes them. */
+export interface TokenFamily {
+  id: string;
+  userId: string;
+}
+
+export interface RefreshTokenRecord {
+  familyId: string;
+  parentToken: string | null;
+  isSuperseded: boolean;
+}
+
+function createTokenError() {
+  return new HttpError(401, 'token_invalid', 'The token is not valid.');
+}
+
+function encodeSegment(claims: object): string {
+  return Buffer.from(JSON.stringify(claims)).toString('base64url');
+}
+
+function issueTokens(
+  state: State,
+  familyId: string,
+  parentToken: string | null,
+): Tokens {
+  const exp = Math.floor(Date.now() / 1000) + state.accessTokenLifetimeSec;
+  const claims = {sid: familyId, jti: randomUUID(), exp};
+  const refreshToken = randomUUID();
+  state.refreshTokens.set(refreshToken, {
+    familyId,
+    parentToken,
+    isSuperseded: false,
+  });
+  return {
+    accessToken: `${encodeSegment({alg: 'none'})}.${encodeSegment(claims)}.`,
+    refreshToken,
+  };
+}
+
+export function startTokenFamily(state: State, userId: string): Tokens {
+  const id = randomUUID();
+  state.tokenFamilies.set(id, {id, userId});
+  return issueTokens(state, id, null);
+}
+
+/** A token may be retried until one of its successors is used. Later reuse revokes the family. */
+export function rotateRefreshToken(state: State, token: string): Tokens {
+  const record = state.refreshTokens.get(token);
+  if (record?.isSuperseded) {
+    state.tokenFamilies.delete(record.familyId);
+  }
+  if (!record || !state.tokenFamilies.has(record.familyId)) {
+    throw createTokenError();
+  }
+  const parent = state.refreshTokens.get(record.parentToken ?? '');
+  if (parent) {
+    parent.isSuperseded = true;
+  }
+  return issueTokens(state, record.familyId, token);
+}
+
+export function revokeTokenFamilies(
+  state: State,
+  userId: string,
+  keptFamilyId?: string,
+): void {
+  for (const family of state.tokenFamilies.values()) {
+    if (family.userId === userId && family.id !== keptFamilyId) {
+      state.tokenFamilies.delete(family.id);
+    }
+  }
+}
+
+export function findTokenFamily(state: State, accessToken: string) {
+  try {
+    const {sid, exp} = jwtDecode<{sid: string; exp: number}>(accessToken);
+    return exp * 1000 > Date.now() ? state.tokenFamilies.get(sid) : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Returns the token family of the request's bearer token, or answers 401. */
+export function authenticateRequest(state: State, context: Context) {
+  const header = context.req.header('Authorization') ?? '';
+  const family = findTokenFamily(state, header.replace(/^Bearer /, ''));
+  if (!family) {
+    throw createTokenError();
+  }
+  return family;
+}
+
+export function getCallerId(state: State, context: Context): string {
+  return authenticateRequest(state, context).userId;
+}

@@ -1,0 +1,16 @@
+import {AppState, type AppStateStatus} from 'react-native';
+
+const listeners = new Set<(state: AppStateStatus) => void>();
+
+jest.mocked(AppState.addEventListener).mockImplementation((type, listener) => {
+  if (type === 'change') {
+    listeners.add(listener);
+  }
+  return {remove: () => listeners.delete(listener)};
+});
+
+/** Moves the app to the foreground or the background. */
+export function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  [...listeners].forEach(listener => listener(state));
+}

@@ -1,0 +1,27 @@
+/* global jest, beforeEach */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {setAppState} from './appState';
+import {setLocale} from './mocks/localization';
+import './mocks/nativeViews';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/src/mock'),
+);
+jest.mock('expo-crypto', () => require('./mocks/crypto'));
+jest.mock('expo-localization', () => require('./mocks/localization'));
+
+beforeEach(async () => {
+  setLocale({});
+  setAppState('active');
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,38 @@
+import {createAxiosAdapter} from '../fake-backend/axiosAdapter';
+import type {FakeBackend} from '../fake-backend';
+import {TransportFailure} from '../fake-backend/switches';
+import {createTestNetwork} from './network';
+import {createTestSecureStorage} from './secureStorage';
+import {createTestSqlite} from './sqlite';
+import {TestDatePicker} from './TestDatePicker';
+
+/**
+ * Creates the stand-ins of one phone. A stand-in that holds listeners or
+ * connections of the app drops them in its `terminateProcess` method.
+ */
+export function createTestDevice(backend: FakeBackend) {
+  const network = createTestNetwork();
+  const adapter = createAxiosAdapter(async request => {
+    if (!network.getIsOnline()) {
+      throw new TransportFailure('unreachable');
+    }
+    return backend.handleRequest(request);
+  });
+  return {
+    httpDefaults: {...backend.httpDefaults, adapter},
+    network,
+    secureStorage: createTestSecureStorage(),
+    sqlite: createTestSqlite(),
+    DatePicker: TestDatePicker,
+  };
+}
+
+export type TestDevice = ReturnType<typeof createTestDevice>;
+
+/** Kills the app's process. Returns the services of a new one, with the same storage. */
+export function restartProcess(device: TestDevice): TestDevice {
+  for (const standIn of Object.values(device)) {
+    (standIn as {terminateProcess?(): void}).terminateProcess?.();
+  }
+  return {...device};
+}

@@ -1,0 +1,50 @@
+const {transformIgnorePatterns} = require('jest-expo/jest-preset');
+
+/** Published as ES modules or TypeScript only, like the packages that jest-expo lists. */
+const UNTRANSPILED_PACKAGES = [
+  '@gorhom',
+  '@shopify/flash-list',
+  'flatbush',
+  'flatqueue',
+  'kdbush',
+  'polylabel',
+  'robust-predicates',
+  'supercluster',
+  'tinyqueue',
+];
+
+const [packagePattern, ...otherPatterns] = transformIgnorePatterns;
+
+function createAppProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    testMatch,
+    testPathIgnorePatterns: ['/dev/fake-backend/'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setupTests.js'],
+    moduleNameMapper: {
+      // The entry that Metro loads; the compiled one lacks its worklets.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createAppProject('ios', ['**/*.test.{ts,tsx}']),
+    // Logic that is independent of the platform runs once, under ios.
+    createAppProject('android', ['**/*.test.tsx', '**/native/**/*.test.ts']),
+    {
+      displayName: 'contract',
+      roots: ['<rootDir>/dev/fake-backend'],
+      testMatch: ['**/*.test.ts'],
+    },
+  ],
+};
