@@ -1,6 +1,8 @@
 import {createAxiosAdapter} from '../fake-backend/axiosAdapter';
 import type {FakeBackend} from '../fake-backend';
 import {TransportFailure} from '../fake-backend/switches';
+import {SimulatedLocation} from '../location/SimulatedLocation';
+import {createTestMediaServices} from './media';
 import {createTestNetwork} from './network';
 import {createTestSecureStorage} from './secureStorage';
 import {createTestSqlite} from './sqlite';
@@ -18,9 +20,12 @@ export function createTestDevice(backend: FakeBackend) {
     }
     return backend.handleRequest(request);
   });
+  const httpDefaults = {...backend.httpDefaults, adapter};
   return {
-    httpDefaults: {...backend.httpDefaults, adapter},
+    httpDefaults,
     network,
+    location: new SimulatedLocation(),
+    ...createTestMediaServices(httpDefaults),
     secureStorage: createTestSecureStorage(),
     sqlite: createTestSqlite(),
     DatePicker: TestDatePicker,
