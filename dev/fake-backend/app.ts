@@ -1,6 +1,12 @@
 import {Hono} from 'hono';
 import {HttpError} from './errors';
 import {addAuthRoutes} from './routes/auth';
+import {addFriendshipRoutes} from './routes/friendships';
+import {addGroupRoutes} from './routes/groups';
+import {addHistoryRoutes} from './routes/history';
+import {addPointRoutes} from './routes/points';
+import {addShareRoutes} from './routes/shares';
+import {addSyncRoutes} from './routes/sync';
 import {addUserRoutes} from './routes/users';
 import type {State} from './state';
 
@@ -9,6 +15,12 @@ export function createApp(state: State): Hono {
   app.get('/health', context => context.json({status: 'ok'}));
   addAuthRoutes(app, state);
   addUserRoutes(app, state);
+  addFriendshipRoutes(app, state);
+  addGroupRoutes(app, state);
+  addHistoryRoutes(app, state);
+  addPointRoutes(app, state);
+  addShareRoutes(app, state);
+  addSyncRoutes(app, state);
 
   app.notFound(context =>
     context.json({code: 'not_found', message: 'No such route.'}, 404),

@@ -1,14 +1,33 @@
-import type {RefreshTokenRecord, TokenFamily} from './tokens';
+import type {EventSubscriber} from './events';
+import type {PointRecord, Tombstone} from './pointStorage';
+import type {FriendshipRecord} from './routes/friendships';
+import type {GroupRecord} from './routes/groups';
+import type {ChangeRecord} from './routes/history';
+import type {ShareRecord} from './routes/shares';
 import type {UserRecord} from './routes/users';
+import type {RefreshTokenRecord, TokenFamily} from './tokens';
 
 /** The whole database. Each map is keyed by id unless its comment says otherwise. */
 export function createState() {
   return {
     accessTokenLifetimeSec: 15 * 60,
+    syncPageSize: 1000,
+    /** Changing it resets every sync cursor, like a restored database. */
+    epoch: 1,
+    lastRevision: 0,
     users: new Map<string, UserRecord>(),
     tokenFamilies: new Map<string, TokenFamily>(),
     /** Keyed by token. */
     refreshTokens: new Map<string, RefreshTokenRecord>(),
+    /** The request that created each client-generated id. */
+    claimedIds: new Map<string, string>(),
+    eventSubscribers: new Set<EventSubscriber>(),
+    friendships: new Map<string, FriendshipRecord>(),
+    groups: new Map<string, GroupRecord>(),
+    shares: new Map<string, ShareRecord>(),
+    points: new Map<string, PointRecord>(),
+    tombstones: new Map<string, Tombstone>(),
+    pointChanges: [] as ChangeRecord[],
   };
 }
 

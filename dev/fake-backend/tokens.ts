@@ -5,7 +5,7 @@ import type {Tokens} from '../../src/types/api';
 import {HttpError} from './errors';
 import type {State} from './state';
 
-/** The tokens that descend from one sign-in. Deleting the family revokes them. */
+/** The tokens that descend from one sign-in. */
 export interface TokenFamily {
   id: string;
   userId: string;
@@ -13,7 +13,7 @@ export interface TokenFamily {
 
 export interface RefreshTokenRecord {
   familyId: string;
-  parentToken: string | null;
+  isUsed: boolean;
   isSuperseded: boolean;
 }
 
@@ -25,17 +25,13 @@ function encodeSegment(claims: object): string {
   return Buffer.from(JSON.stringify(claims)).toString('base64url');
 }
 
-function issueTokens(
-  state: State,
-  familyId: string,
-  parentToken: string | null,
-): Tokens {
+function issueTokens(state: State, familyId: string): Tokens {
   const exp = Math.floor(Date.now() / 1000) + state.accessTokenLifetimeSec;
   const claims = {sid: familyId, jti: randomUUID(), exp};
   const refreshToken = randomUUID();
   state.refreshTokens.set(refreshToken, {
     familyId,
-    parentToken,
+    isUsed: false,
     isSuperseded: false,
   });
   return {
@@ -47,23 +43,35 @@ function issueTokens(
 export function startTokenFamily(state: State, userId: string): Tokens {
   const id = randomUUID();
   state.tokenFamilies.set(id, {id, userId});
-  return issueTokens(state, id, null);
+  return issueTokens(state, id);
 }
 
 /** A token may be retried until one of its successors is used. Later reuse revokes the family. */
 export function rotateRefreshToken(state: State, token: string): Tokens {
   const record = state.refreshTokens.get(token);
   if (record?.isSuperseded) {
-    state.tokenFamilies.delete(record.familyId);
+    revokeTokenFamily(state, record.familyId);
   }
   if (!record || !state.tokenFamilies.has(record.familyId)) {
     throw createTokenError();
   }
-  const parent = state.refreshTokens.get(record.parentToken ?? '');
-  if (parent) {
-    parent.isSuperseded = true;
+  if (!record.isUsed) {
+    record.isUsed = true;
+    for (const other of state.refreshTokens.values()) {
+      other.isSuperseded ||=
+        other.familyId === record.familyId && other !== record;
+    }
   }
-  return issueTokens(state, record.familyId, token);
+  return issueTokens(state, record.familyId);
+}
+
+export function revokeTokenFamily(state: State, familyId: string): void {
+  state.tokenFamilies.delete(familyId);
+  for (const subscriber of state.eventSubscribers) {
+    if (subscriber.family.id === familyId) {
+      subscriber.closeSocket();
+    }
+  }
 }
 
 export function revokeTokenFamilies(
@@ -73,7 +81,7 @@ export function revokeTokenFamilies(
 ): void {
   for (const family of state.tokenFamilies.values()) {
     if (family.userId === userId && family.id !== keptFamilyId) {
-      state.tokenFamilies.delete(family.id);
+      revokeTokenFamily(state, family.id);
     }
   }
 }

@@ -3,7 +3,11 @@ import {randomUUID} from 'node:crypto';
 import type {AuthResult, Credentials} from '../../../src/types/api';
 import {createValidationError, HttpError} from '../errors';
 import type {State} from '../state';
-import {rotateRefreshToken, startTokenFamily} from '../tokens';
+import {
+  revokeTokenFamily,
+  rotateRefreshToken,
+  startTokenFamily,
+} from '../tokens';
 import {checkLength} from '../validation';
 import {serializeAccount, type UserRecord} from './users';
 
@@ -66,7 +70,7 @@ export function addAuthRoutes(app: Hono, state: State): void {
   app.post('/auth/logout', async context => {
     const {refreshToken} = await context.req.json();
     const familyId = state.refreshTokens.get(refreshToken)?.familyId;
-    state.tokenFamilies.delete(familyId ?? '');
+    revokeTokenFamily(state, familyId ?? '');
     return context.body(null, 204);
   });
 }

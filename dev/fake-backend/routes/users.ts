@@ -1,5 +1,5 @@
 import type {Context, Hono} from 'hono';
-import type {Account, AccountUpdate} from '../../../src/types/api';
+import type {Account, AccountUpdate, UserSummary} from '../../../src/types/api';
 import {requireFound} from '../errors';
 import type {State} from '../state';
 import {getCallerId} from '../tokens';
@@ -21,6 +21,23 @@ export function getCaller(state: State, context: Context): UserRecord {
 
 export function serializeAccount({password, ...user}: UserRecord): Account {
   return {...user, hasPassword: password !== null};
+}
+
+/** Returns null for a deleted account. */
+export function findUserSummary(
+  state: State,
+  userId: string | null,
+): UserSummary | null {
+  const user = state.users.get(userId ?? '');
+  if (!user) {
+    return null;
+  }
+  const {id, displayName, avatarMediaId} = user;
+  return {id, displayName: displayName ?? '', avatarMediaId};
+}
+
+export function getUserSummary(state: State, userId: string): UserSummary {
+  return requireFound(findUserSummary(state, userId));
 }
 
 export function addUserRoutes(app: Hono, state: State): void {
