@@ -3,6 +3,7 @@ from hedgerow.friendships.router import router as friendships_router
 from hedgerow.groups.router import router as groups_router
 from hedgerow.health.router import router as health_router
 from hedgerow.history.router import router as history_router
+from hedgerow.media.router import router as media_router
 from hedgerow.points.router import router as points_router
 from hedgerow.shares.router import router as shares_router
 from hedgerow.sync.router import router as sync_router
@@ -12,6 +13,7 @@ ROUTERS = [
     points_router,
     sync_router,
     history_router,
+    media_router,
     auth_router,
     users_router,
     friendships_router,

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import exists, select
@@ -6,13 +5,14 @@ from sqlalchemy.orm import Session
 
 from hedgerow.access.roles import Role
 from hedgerow.access.visibility import require_point
-from hedgerow.core.errors import IdConflictError, ValidationFailedError, VersionConflictError
+from hedgerow.core.errors import IdConflictError, VersionConflictError
 from hedgerow.core.idempotency import claim_id
 from hedgerow.core.orm import get_current_time
+from hedgerow.media.field_references import replace_field_references
 from hedgerow.points import storage
 from hedgerow.points.changes import apply_update, build_point
 from hedgerow.points.models import PointRecord
-from hedgerow.points.schemas import PointCreate, PointField, PointUpdate
+from hedgerow.points.schemas import PointCreate, PointUpdate
 from hedgerow.sync.models import PointDocumentRecord
 from hedgerow.sync.revisions import lock_owners
 
@@ -25,7 +25,7 @@ def create_point(session: Session, user_id: UUID, body: PointCreate) -> None:
     if session.scalar(select(exists().where(PointDocumentRecord.point_id == body.id))):
         raise IdConflictError(f"id {body.id} is already used.")
     storage.insert_points(session, user_id, [point])
-    _check_media_references(body.fields)
+    replace_field_references(session, user_id, point, body.fields)
 
 
 def update_point(session: Session, user_id: UUID, point_id: UUID, body: PointUpdate) -> None:
@@ -37,7 +37,7 @@ def update_point(session: Session, user_id: UUID, point_id: UUID, body: PointUpd
     old_point = storage.load_point(session, record)
     point = apply_update(old_point, body, get_current_time())
     storage.save_point(session, old_point, point, user_id)
-    _check_media_references(body.fields)
+    replace_field_references(session, user_id, point, body.fields)
 
 
 def delete_point(session: Session, user_id: UUID, point_id: UUID) -> None:
@@ -52,13 +52,3 @@ def lock_point(session: Session, user_id: UUID, point_id: UUID, minimum_role: Ro
     # The point or the role may have changed while this transaction waited for the lock.
     record, _ = require_point(session, user_id, point_id, minimum_role)
     return record
-
-
-def _check_media_references(sent_fields: Sequence[PointField]) -> None:
-    field_errors = {
-        f"fields.{index}.value": "This file has not been uploaded."
-        for index, field in enumerate(sent_fields)
-        if isinstance(field.value, list)
-    }
-    if field_errors:
-        raise ValidationFailedError(field_errors)

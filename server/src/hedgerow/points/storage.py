@@ -11,6 +11,7 @@ from hedgerow.access.visibility import get_audience_ids
 from hedgerow.events.publisher import publish_event
 from hedgerow.events.schemas import Event, EventType
 from hedgerow.history.recording import record_creations, record_update
+from hedgerow.media.references import remove_point_references
 from hedgerow.points.geometry import Geometry, compute_bounds
 from hedgerow.points.models import PointFieldRecord, PointRecord
 from hedgerow.points.schemas import Point, PointField
@@ -71,6 +72,7 @@ def delete_points(session: Session, owner_id: UUID, point_ids: Collection[UUID])
         return
     revision = increment_revision(session, owner_id)
     _publish_change(session, owner_id, set(point_ids))  # While single-point shares still exist.
+    remove_point_references(session, point_ids)
     session.execute(delete(PointRecord).where(PointRecord.id.in_(point_ids)))
     replace_documents(session, owner_id, revision, dict.fromkeys(point_ids))
 

@@ -1,0 +1,52 @@
+"""Checks an upload's bytes and writes the version that is served."""
+
+import os
+from pathlib import Path
+
+from hedgerow.core.uploads import Upload, check_upload_size
+from hedgerow.media.formats import BINARY, GIF, Content, detect_format
+from hedgerow.media.images import convert_image
+from hedgerow.media.limits import MAX_BYTES, MAX_DURATION_SEC, RejectedFileError
+from hedgerow.media.schemas import MediaKind
+from hedgerow.media.videos import convert_video
+
+MISMATCH_REASONS = {
+    MediaKind.IMAGE: "This isn't a photo. Use JPEG, HEIC, PNG, WebP or GIF.",
+    MediaKind.VIDEO: "This isn't a video. Use MP4, MOV or WebM.",
+}
+
+
+def convert_upload(
+    upload: Upload, declared_kind: MediaKind | None, output_path: Path
+) -> tuple[MediaKind, Content]:
+    """Write `output_path` and return what it holds.
+
+    A photo or video that is declared as a file has a file's limits, and still loses its location.
+    """
+    stored_format = detect_format(upload.path)
+    check_upload_size(upload.size_bytes, MAX_BYTES[declared_kind or stored_format.kind])
+
+    content: Content | None = Content(stored_format)
+    # Conversion would drop a GIF's animation, and a GIF has no location to remove.
+    is_attached_gif = stored_format == GIF and declared_kind == MediaKind.FILE
+    if stored_format.kind == MediaKind.IMAGE and not is_attached_gif:
+        content = convert_image(upload.path, output_path, stored_format)
+    elif stored_format.kind == MediaKind.VIDEO:
+        content = convert_video(upload.path, output_path, stored_format)
+    content = content or Content(BINARY)
+
+    kind = declared_kind or content.format.kind
+    _check_content(upload, kind, content)
+    if not output_path.exists():
+        upload.path.rename(output_path)
+    with output_path.open("rb") as output:
+        os.fsync(output.fileno())
+    return kind, content
+
+
+def _check_content(upload: Upload, kind: MediaKind, content: Content) -> None:
+    if kind not in (MediaKind.FILE, content.format.kind):
+        raise RejectedFileError(MISMATCH_REASONS[kind])
+    check_upload_size(upload.size_bytes, MAX_BYTES[kind])
+    if kind == MediaKind.VIDEO and round(content.duration_sec or 0) > MAX_DURATION_SEC:
+        raise RejectedFileError(f"This is over the limit of {MAX_DURATION_SEC // 60} minutes.")

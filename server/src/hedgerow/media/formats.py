@@ -1,0 +1,68 @@
+"""Identifies a file by its first bytes. Its name and declared type are never trusted."""
+
+import re
+from dataclasses import dataclass
+from pathlib import Path
+
+from hedgerow.media.schemas import MediaKind
+
+HEADER_BYTES = 64
+
+
+@dataclass(frozen=True)
+class StoredFormat:
+    """The format in which an upload is stored. `name` is Pillow's or FFmpeg's."""
+
+    kind: MediaKind
+    mime: str
+    name: str = ""
+    extensions: tuple[str, ...] = ()
+
+
+@dataclass(frozen=True)
+class Content:
+    """What the stored bytes contain. Dimensions are as displayed."""
+
+    format: StoredFormat
+    width: int | None = None
+    height: int | None = None
+    duration_sec: float | None = None
+
+
+JPEG = StoredFormat(MediaKind.IMAGE, "image/jpeg", "JPEG", (".jpg", ".jpeg"))
+PNG = StoredFormat(MediaKind.IMAGE, "image/png", "PNG", (".png",))
+GIF = StoredFormat(MediaKind.IMAGE, "image/gif", "GIF", (".gif",))
+WEBP = StoredFormat(MediaKind.IMAGE, "image/webp", "WEBP", (".webp",))
+MP4 = StoredFormat(MediaKind.VIDEO, "video/mp4", "mp4", (".mp4", ".m4v"))
+QUICKTIME = StoredFormat(MediaKind.VIDEO, "video/quicktime", "mov", (".mov",))
+WEBM = StoredFormat(MediaKind.VIDEO, "video/webm", "webm", (".webm",))
+PDF = StoredFormat(MediaKind.FILE, "application/pdf")
+BINARY = StoredFormat(MediaKind.FILE, "application/octet-stream")
+
+FORMATS_BY_SIGNATURE = {
+    rb"\xff\xd8\xff": JPEG,
+    rb"....ftyp(hei[cxms]|hev[cx]|m[is]f1|avi[fs])": JPEG,
+    rb"\x89PNG\r\n": PNG,
+    rb"GIF8[79]a": GIF,
+    rb"RIFF....WEBP": WEBP,
+    rb"....ftypqt  |\x00...(moov|mdat|wide)": QUICKTIME,
+    rb"....ftyp(iso|mp4|mmp4|avc1|M4V|3g[p2]|MSNV|XAVC|dash)": MP4,
+    rb"\x1a\x45\xdf\xa3.*webm": WEBM,
+    rb"%PDF-": PDF,
+}
+
+
+def detect_format(path: Path) -> StoredFormat:
+    with path.open("rb") as file:
+        header = file.read(HEADER_BYTES)
+    for signature, stored_format in FORMATS_BY_SIGNATURE.items():
+        if re.match(signature, header, re.DOTALL):
+            return stored_format
+    return BINARY
+
+
+def correct_extension(file_name: str, stored_format: StoredFormat) -> str:
+    """Return `file_name` with the extension of the stored bytes, such as `.jpg` for `.heic`."""
+    if not stored_format.extensions or file_name.lower().endswith(stored_format.extensions):
+        return file_name
+    return Path(file_name).stem + stored_format.extensions[0]
