@@ -21,7 +21,7 @@ function createAppProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch,
-    testPathIgnorePatterns: ['/dev/fake-backend/'],
+    testPathIgnorePatterns: ['/dev/fake-backend/', '/dev/phone-build/'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setupTests.js'],
     moduleNameMapper: {
@@ -46,5 +46,6 @@ module.exports = {
       roots: ['<rootDir>/dev/fake-backend'],
       testMatch: ['**/*.test.ts'],
     },
+    {displayName: 'phone-build', roots: ['<rootDir>/dev/phone-build']},
   ],
 };

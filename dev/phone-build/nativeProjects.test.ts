@@ -1,0 +1,91 @@
+import {cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {PROJECT_DIRECTORY} from '../scripts/environment';
+import {PRODUCTION_SETTINGS, runExpo} from './runExpo';
+
+const PREBUILD_TIMEOUT_MS = 300_000;
+const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'src/assets'];
+const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+const INFO_PLIST = 'ios/Hedgerow/Info.plist';
+
+const copyDirectory = mkdtempSync(path.join(tmpdir(), 'hedgerow-prebuild-'));
+
+function readOutput(name) {
+  return readFileSync(path.join(copyDirectory, name), 'utf8');
+}
+
+beforeAll(() => {
+  for (const name of PREBUILD_INPUTS) {
+    cpSync(path.join(PROJECT_DIRECTORY, name), path.join(copyDirectory, name), {
+      recursive: true,
+    });
+  }
+  symlinkSync(
+    path.join(PROJECT_DIRECTORY, 'node_modules'),
+    path.join(copyDirectory, 'node_modules'),
+  );
+  runExpo(['prebuild', '--no-install'], copyDirectory);
+}, PREBUILD_TIMEOUT_MS);
+
+afterAll(() => rmSync(copyDirectory, {recursive: true}));
+
+describe('Android', () => {
+  test.each([
+    'INTERNET',
+    'CAMERA',
+    'ACCESS_FINE_LOCATION',
+    'ACCESS_BACKGROUND_LOCATION',
+    'FOREGROUND_SERVICE_LOCATION',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+  ])('declares the %s permission', permission => {
+    expect(readOutput(MANIFEST)).toContain(
+      `<uses-permission android:name="android.permission.${permission}"/>`,
+    );
+  });
+
+  test('has the Google Maps key', () => {
+    expect(readOutput(MANIFEST)).toContain(
+      `android:name="com.google.android.geo.API_KEY" android:value="${PRODUCTION_SETTINGS.GOOGLE_MAPS_ANDROID_KEY}"`,
+    );
+  });
+
+  test('opens hedgerow:// links', () => {
+    expect(readOutput(MANIFEST)).toContain('android:scheme="hedgerow"');
+  });
+
+  test('keeps user data out of system backups', () => {
+    expect(readOutput(MANIFEST)).toContain('android:allowBackup="false"');
+  });
+});
+
+describe('iOS', () => {
+  test.each([
+    'NSCameraUsageDescription',
+    'NSMicrophoneUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSLocationAlwaysAndWhenInUseUsageDescription',
+  ])('explains %s in words other than the default', key => {
+    expect(readOutput(INFO_PLIST)).toMatch(
+      new RegExp(`<key>${key}</key>\\s*<string>(?!Allow \\$)\\w`),
+    );
+  });
+
+  test('receives locations in the background', () => {
+    expect(readOutput(INFO_PLIST)).toMatch(
+      /<key>UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*\s*<string>location</,
+    );
+  });
+
+  test('starts Google Maps with its key', () => {
+    expect(readOutput('ios/Hedgerow/AppDelegate.swift')).toContain(
+      `GMSServices.provideAPIKey("${PRODUCTION_SETTINGS.GOOGLE_MAPS_IOS_KEY}")`,
+    );
+  });
+
+  test('opens hedgerow:// links', () => {
+    expect(readOutput(INFO_PLIST)).toContain('<string>hedgerow</string>');
+  });
+});

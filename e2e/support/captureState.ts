@@ -1,0 +1,35 @@
+import path from 'node:path';
+import {PROJECT_DIRECTORY} from '../../dev/scripts/environment';
+import {scalePageText} from './textScale';
+
+const SMALL_VIEWPORT = {width: 320, height: 640};
+const LARGE_TEXT_SCALE = 2;
+const TRANSITION_MS = 400;
+
+async function saveScreenshot(page, fileName) {
+  await page.waitForTimeout(TRANSITION_MS);
+  await page.screenshot({
+    path: path.join(PROJECT_DIRECTORY, 'screenshots', `${fileName}.png`),
+  });
+}
+
+/**
+ * Saves the page as screenshots/`name`.light.png, .dark.png and .large.png
+ * (320 points wide with 200% text), and leaves it as it was.
+ */
+export async function captureState(page, name) {
+  await saveScreenshot(page, `${name}.light`);
+  await page.emulateMedia({colorScheme: 'dark'});
+  await saveScreenshot(page, `${name}.dark`);
+  await page.emulateMedia({colorScheme: 'light'});
+
+  const viewport = page.viewportSize();
+  await page.setViewportSize(SMALL_VIEWPORT);
+  const restoreText = await page.evaluateHandle(
+    scalePageText,
+    LARGE_TEXT_SCALE,
+  );
+  await saveScreenshot(page, `${name}.large`);
+  await restoreText.evaluate(restore => restore());
+  await page.setViewportSize(viewport);
+}
