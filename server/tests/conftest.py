@@ -9,6 +9,7 @@ from hypothesis import settings as hypothesis_settings
 from sqlalchemy import make_url, text
 
 from dev.server.database import create_database, drop_database
+from dev.server.services import delete_redis_keys
 from hedgerow.app import create_app
 from hedgerow.celery_app import TASKS
 from hedgerow.core.orm import Base
@@ -56,9 +57,7 @@ def running_client(settings):
     app = create_app(settings)
     with TestClient(app) as client:
         yield client
-        redis = app.state.resources.redis
-        for key in redis.scan_iter(f"{settings.redis_key_prefix}*"):
-            redis.delete(key)
+        delete_redis_keys(app.state.resources.redis, settings)
 
 
 @pytest.fixture

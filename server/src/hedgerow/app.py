@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -14,12 +15,16 @@ from hedgerow.core.errors import ErrorBody
 from hedgerow.core.request_logging import RequestLoggingMiddleware
 from hedgerow.core.resources import Resources
 from hedgerow.core.settings import Settings
+from hedgerow.events.hub import EventHub
 from hedgerow.routers import ROUTERS
+from hedgerow.sso.provider import create_provider
 
 
 def create_app(settings: Settings) -> FastAPI:
     app = build_api()
     app.state.resources = Resources(settings)
+    app.state.event_hub = EventHub(settings)
+    app.state.openid_provider = create_provider(settings)
     return app
 
 
@@ -53,6 +58,8 @@ def _get_operation_id(route: APIRoute) -> str:
 
 @asynccontextmanager
 async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    resources: Resources = app.state.resources
+    relay_task = asyncio.create_task(app.state.event_hub.relay_broadcasts())
     yield
-    resources.close()
+    relay_task.cancel()
+    await asyncio.wait([relay_task])
+    app.state.resources.close()

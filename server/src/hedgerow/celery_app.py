@@ -7,11 +7,13 @@ from hedgerow.core.resources import Resources
 from hedgerow.core.settings import Settings
 from hedgerow.core.tasks import Task, get_task_name
 from hedgerow.core.uploads import delete_abandoned_uploads
+from hedgerow.mail.tasks import send_pending_mail
 from hedgerow.media.tasks import create_thumbnails, delete_expired_media, enqueue_pending_thumbnails
 from hedgerow.models import import_models
 
 # Every task, with its interval if it also runs periodically.
 TASKS: dict[Task[...], timedelta | None] = {
+    send_pending_mail: timedelta(seconds=15),
     delete_expired_credentials: timedelta(hours=1),
     create_thumbnails: None,
     enqueue_pending_thumbnails: timedelta(minutes=5),

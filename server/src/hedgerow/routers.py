@@ -1,4 +1,6 @@
+from hedgerow.accounts.router import router as accounts_router
 from hedgerow.auth.router import router as auth_router
+from hedgerow.events.router import router as events_router
 from hedgerow.friendships.router import router as friendships_router
 from hedgerow.groups.router import router as groups_router
 from hedgerow.health.router import router as health_router
@@ -6,6 +8,7 @@ from hedgerow.history.router import router as history_router
 from hedgerow.media.router import router as media_router
 from hedgerow.points.router import router as points_router
 from hedgerow.shares.router import router as shares_router
+from hedgerow.sso.router import router as sso_router
 from hedgerow.sync.router import router as sync_router
 from hedgerow.users.router import router as users_router
 
@@ -15,7 +18,10 @@ ROUTERS = [
     history_router,
     media_router,
     auth_router,
+    sso_router,
     users_router,
+    accounts_router,
+    events_router,
     friendships_router,
     groups_router,
     shares_router,

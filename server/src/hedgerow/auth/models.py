@@ -26,3 +26,14 @@ class RefreshTokenRecord(Base):
     token_hash: Mapped[str] = mapped_column(String(64), primary_key=True)
     family_id: Mapped[UUID] = mapped_column(ForeignKey("token_families.id", ondelete="CASCADE"))
     is_used: Mapped[bool] = mapped_column(default=False)
+
+
+class PasswordResetRecord(Base):
+    __tablename__ = "password_resets"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    code_hash: Mapped[str] = mapped_column(String(64))
+    failed_attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

@@ -48,3 +48,18 @@ class Tokens(Schema):
 
 class AuthResult(Tokens):
     user: Account
+
+
+class PasswordChange(Schema):
+    current_password: Password
+    new_password: NewPassword
+
+
+class PasswordResetRequest(Schema):
+    email: Email
+
+
+class PasswordResetConfirmation(Schema):
+    email: Email
+    code: Annotated[str, StringConstraints(min_length=1, max_length=20), Normalized]
+    new_password: NewPassword

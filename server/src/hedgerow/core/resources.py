@@ -3,6 +3,8 @@ from contextlib import contextmanager
 from typing import cast
 
 from celery import Celery
+from limits.storage import RedisStorage
+from limits.strategies import FixedWindowRateLimiter
 from redis import Redis
 from sqlalchemy.orm import Session
 
@@ -21,6 +23,13 @@ class Resources:
         self.settings = settings
         self.engine = create_database_engine(settings.database_url)
         self.redis = Redis.from_url(settings.redis_url, **REDIS_TIMEOUTS)
+        self.rate_limiter = FixedWindowRateLimiter(
+            RedisStorage(
+                settings.redis_url,
+                connection_pool=self.redis.connection_pool,
+                key_prefix=f"{settings.redis_key_prefix}limits",
+            )
+        )
         self.celery = _create_celery_client(settings)
 
     def create_session(self) -> Session:

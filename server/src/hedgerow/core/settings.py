@@ -1,7 +1,8 @@
+import re
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import Field, SecretStr, ValidationError, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -29,7 +30,14 @@ class Settings(BaseSettings):
     oidc_client_id: str | None = None
     oidc_client_secret: SecretStr | None = None
     oidc_provider_name: str = "single sign-on"
-    oidc_app_redirect_uris: list[str] = Field(default=["hedgerow://sso"])
+    oidc_app_redirect_pattern: re.Pattern[str] = re.compile("hedgerow://sso")
+
+    @field_validator("oidc_client_id")
+    @classmethod
+    def require_client_id(cls, client_id: str | None, info: ValidationInfo) -> str | None:
+        if info.data.get("oidc_issuer") and not client_id:
+            raise ValueError("required when OIDC_ISSUER is set")
+        return client_id
 
 
 SettingsT = TypeVar("SettingsT", bound=Settings)

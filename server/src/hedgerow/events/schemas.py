@@ -22,6 +22,12 @@ class Event(Schema):
     post_id: UUID | None = None
 
 
+class SocketAuthentication(Schema):
+    """The app's first message on `WS /events`."""
+
+    access_token: str
+
+
 class EventDelivery(Schema):
     user_ids: set[UUID]
     event: Event

@@ -31,6 +31,15 @@ class FriendshipPage(Page[Friendship]):
     pass
 
 
+class UserSearchResult(UserSummary):
+    bio: str
+    friendship: Friendship | None = Field(description="The pending or accepted one, if any.")
+
+
+class UserSearchPage(Page[UserSearchResult]):
+    pass
+
+
 class FriendshipCreate(Schema):
     addressee_id: UUID
 

@@ -14,6 +14,8 @@ from hedgerow.friendships.schemas import (
     Friendship,
     FriendshipPage,
     FriendshipStatus,
+    UserSearchPage,
+    UserSearchResult,
 )
 from hedgerow.groups import service as groups
 from hedgerow.groups.schemas import GroupSummary
@@ -22,6 +24,13 @@ from hedgerow.shares.schemas import Share
 from hedgerow.sync.revisions import lock_owners
 from hedgerow.users.models import UserRecord
 from hedgerow.users.schemas import UserSummary
+from hedgerow.users.service import build_search_key
+
+PROFILE_EVENT_TYPES = (
+    EventType.FRIENDSHIPS_CHANGED,
+    EventType.GROUPS_CHANGED,
+    EventType.SHARES_CHANGED,
+)
 
 
 def list_friendships(session: Session, user_id: UUID, page: PageRequest) -> FriendshipPage:
@@ -32,6 +41,29 @@ def list_friendships(session: Session, user_id: UUID, page: PageRequest) -> Frie
     )
     rows, next_cursor = fetch_page(session, statement, page, [UserRecord.search_key, UserRecord.id])
     return FriendshipPage(items=[_build_friendship(*row) for row in rows], next_cursor=next_cursor)
+
+
+def search_users(session: Session, user_id: UUID, query: str, page: PageRequest) -> UserSearchPage:
+    is_open = FriendshipRecord.status != FriendshipStatus.DECLINED
+    statement = (
+        select(UserRecord, FriendshipRecord)
+        .outerjoin(FriendshipRecord, match_pair(user_id, UserRecord.id) & is_open)
+        .where(
+            UserRecord.id != user_id,
+            UserRecord.display_name.is_not(None),
+            UserRecord.search_key.contains(build_search_key(query), autoescape=True),
+        )
+    )
+    rows, next_cursor = fetch_page(session, statement, page, [UserRecord.search_key, UserRecord.id])
+    items = [
+        UserSearchResult(
+            **dict(UserSummary.model_validate(user)),
+            bio=user.bio,
+            friendship=_build_friendship(friendship, user) if friendship else None,
+        )
+        for user, friendship in rows
+    ]
+    return UserSearchPage(items=items, next_cursor=next_cursor)
 
 
 def request_friendship(session: Session, user_id: UUID, addressee_id: UUID) -> Friendship:
@@ -103,6 +135,14 @@ def delete_friendship(session: Session, user_id: UUID, friendship_id: UUID) -> N
             groups.remove_membership(session, group, grantee_id)
     session.delete(friendship)
     _publish_change(session, friendship)
+
+
+def publish_profile_change(session: Session, user_id: UUID) -> None:
+    """Tell everyone whose friends, groups or shares show this user, who is renamed or deleted."""
+    friendships = session.scalars(select(FriendshipRecord).where(match_participant(user_id)))
+    user_ids = {friendship.get_other_user_id(user_id) for friendship in friendships}
+    for event_type in PROFILE_EVENT_TYPES:
+        publish_event(session, user_ids, Event(type=event_type, owner_id=user_id))
 
 
 def _require_friendship(session: Session, user_id: UUID, friendship_id: UUID) -> FriendshipRecord:

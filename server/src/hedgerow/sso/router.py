@@ -1,0 +1,86 @@
+"""The routes that call the provider are asynchronous, and hold no connection while they wait."""
+
+from typing import Annotated
+
+from authlib.common.urls import add_params_to_uri
+from fastapi import APIRouter, Depends, Request
+from fastapi.concurrency import run_in_threadpool
+from fastapi.responses import RedirectResponse
+
+from hedgerow.auth.rate_limits import LOGINS_PER_ADDRESS
+from hedgerow.auth.schemas import AuthResult
+from hedgerow.core.dependencies import AppResources, DatabaseSession
+from hedgerow.core.errors import NotFoundError, ValidationFailedError
+from hedgerow.core.rate_limits import ClientAddress, enforce_rate_limit
+from hedgerow.sso import service
+from hedgerow.sso.provider import OpenIdProvider
+from hedgerow.sso.schemas import AuthProviders, SsoAuthorization, SsoProof, SsoProvider, SsoStart
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+async def get_provider(request: Request) -> OpenIdProvider:
+    provider: OpenIdProvider | None = request.app.state.openid_provider
+    if provider is None:
+        raise NotFoundError("Single sign-on is not configured.")
+    return provider
+
+
+async def get_callback_url(request: Request) -> str:
+    return str(request.url_for("complete_sso"))
+
+
+Provider = Annotated[OpenIdProvider, Depends(get_provider)]
+CallbackUrl = Annotated[str, Depends(get_callback_url)]
+
+
+@router.get("/providers")
+async def get_auth_providers(resources: AppResources) -> AuthProviders:
+    settings = resources.settings
+    return AuthProviders(
+        sso=SsoProvider(name=settings.oidc_provider_name) if settings.oidc_issuer else None
+    )
+
+
+@router.post("/sso/start")
+async def start_sso(
+    resources: AppResources,
+    provider: Provider,
+    callback_url: CallbackUrl,
+    address: ClientAddress,
+    body: SsoStart,
+) -> SsoAuthorization:
+    """Return the provider's sign-in page, which ends in a redirect to `redirectUri`."""
+    await run_in_threadpool(enforce_rate_limit, resources, LOGINS_PER_ADDRESS, address)
+    if not resources.settings.oidc_app_redirect_pattern.fullmatch(body.redirect_uri):
+        raise ValidationFailedError({"redirectUri": "This server does not redirect to this app."})
+    request = await provider.create_authorization_request(callback_url, body.is_reauthentication)
+    await run_in_threadpool(service.save_attempt, resources, body, request)
+    return SsoAuthorization(authorization_url=request.url)
+
+
+@router.get("/sso/callback", status_code=302, response_class=RedirectResponse)
+async def complete_sso(
+    resources: AppResources,
+    provider: Provider,
+    callback_url: CallbackUrl,
+    state: str,
+    code: str | None = None,
+    error: str | None = None,
+) -> str:
+    """Redirect to the app with a one-time `code`, or with `error`: `cancelled` or `failed`."""
+    attempt = await run_in_threadpool(service.load_pending_attempt, resources, state)
+    identity = await provider.fetch_identity(callback_url, attempt, code) if code else None
+    if identity:
+        result = {"code": await run_in_threadpool(service.issue_code, resources, attempt, identity)}
+    else:
+        result = {"error": "cancelled" if error == "access_denied" else "failed"}
+    return add_params_to_uri(attempt.app_redirect_uri, result)
+
+
+@router.post("/sso/exchange")
+def exchange_sso_code(
+    session: DatabaseSession, resources: AppResources, body: SsoProof
+) -> AuthResult:
+    """Sign in with the one-time code. A first sign-in creates the account."""
+    return service.log_in(session, resources.settings, body)
