@@ -3,6 +3,8 @@ import {getApiUrl} from './apiUrl';
 import {previewFiles, previewSharing} from './files';
 import {previewCompression, previewPickers} from './media';
 import {previewLocation} from './location';
+import {previewMapOverlays} from './map/previewMapOverlays';
+import {PreviewMapView} from './map/PreviewMapView';
 import {previewNetwork} from './network';
 import {PreviewDatePicker} from './PreviewDatePicker';
 import {PreviewVideoPlayer} from './PreviewVideoPlayer';
@@ -21,5 +23,7 @@ export const previewServices: DeviceServices = {
   compression: previewCompression,
   openSettings: async () => window.alert('A phone opens its settings here.'),
   VideoPlayer: PreviewVideoPlayer,
+  MapView: PreviewMapView,
+  mapOverlays: previewMapOverlays,
   DatePicker: PreviewDatePicker,
 };

@@ -1,3 +1,5 @@
+import {nativeMapOverlays} from '../../src/services/device/native/map/nativeMapOverlays';
+import {NativeMapView} from '../../src/services/device/native/map/NativeMapView';
 import {createAxiosAdapter} from '../fake-backend/axiosAdapter';
 import type {FakeBackend} from '../fake-backend';
 import {TransportFailure} from '../fake-backend/switches';
@@ -28,6 +30,8 @@ export function createTestDevice(backend: FakeBackend) {
     ...createTestMediaServices(httpDefaults),
     secureStorage: createTestSecureStorage(),
     sqlite: createTestSqlite(),
+    MapView: NativeMapView,
+    mapOverlays: nativeMapOverlays,
     DatePicker: TestDatePicker,
   };
 }

@@ -1,3 +1,4 @@
+import {createMapStore, openMapSettingsStore} from '../store/mapStore';
 import type {NetworkStore} from '../store/networkStore';
 import {removeUserStorageKeys} from '../store/persistedStore';
 import {
@@ -11,6 +12,8 @@ import type {DeviceServices} from './device/types';
 import {openDraftRepository} from './drafts';
 import {createFileTransfers} from './files/fileTransfers';
 import {removeUserFiles} from './files/userPaths';
+import {PointCache} from './sync/pointCache';
+import {PointSync} from './sync/pointSync';
 
 interface WorkspaceOptions {
   userId: string;
@@ -32,6 +35,10 @@ export async function openWorkspace({
   const database = await openUserDatabase(device.sqlite, userId);
   const queries = await openQueryCache(userId);
   const drafts = await openDraftRepository(database);
+  const pointCache = new PointCache(database, userId);
+  const pointSync = new PointSync(api, pointCache);
+  const mapSettingsStore = await openMapSettingsStore(userId);
+  const mapStore = createMapStore(mapSettingsStore.getState().lastCamera);
   const {files} = device;
   const fileTransfers = createFileTransfers({
     files,
@@ -40,6 +47,8 @@ export async function openWorkspace({
     getIsOnline: () => networkStore.getState().isOnline,
   });
 
+  pointSync.start(networkStore);
+
   return {
     userId,
     api,
@@ -47,6 +56,10 @@ export async function openWorkspace({
     database,
     queries,
     drafts,
+    pointCache,
+    pointSync,
+    mapSettingsStore,
+    mapStore,
     files,
     fileTransfers,
   };
@@ -56,6 +69,8 @@ export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
 
 /** Stops the workspace's services and deletes what the server can send again. Tracks and drafts stay. */
 export async function purgeCachedData(workspace: Workspace): Promise<void> {
+  workspace.pointSync.stop();
+  await workspace.pointCache.purge();
   await workspace.queries.purge();
   await removeUserFiles(workspace.files, 'cache', workspace.userId);
 }

@@ -1,4 +1,5 @@
 import {createDrafts} from './createDrafts';
+import {createPoints} from './createPoints';
 
 export interface Migration {
   name: string;
@@ -6,4 +7,4 @@ export interface Migration {
 }
 
 /** Applied in order, once per database. Append new ones; never edit a released one. */
-export const MIGRATIONS: Migration[] = [createDrafts];
+export const MIGRATIONS: Migration[] = [createDrafts, createPoints];

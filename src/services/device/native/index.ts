@@ -4,6 +4,8 @@ import {getApiUrl} from './apiUrl';
 import {nativeCompression} from './compression';
 import {nativeFiles} from './files';
 import {nativeLocation} from './location';
+import {nativeMapOverlays} from './map/nativeMapOverlays';
+import {NativeMapView} from './map/NativeMapView';
 import {NativeDatePicker} from './NativeDatePicker';
 import {NativeVideoPlayer} from './NativeVideoPlayer';
 import {nativeNetwork} from './network';
@@ -24,5 +26,7 @@ export const nativeServices: DeviceServices = {
   compression: nativeCompression,
   openSettings,
   VideoPlayer: NativeVideoPlayer,
+  MapView: NativeMapView,
+  mapOverlays: nativeMapOverlays,
   DatePicker: NativeDatePicker,
 };

@@ -3,6 +3,7 @@ import type {ComponentType} from 'react';
 import type {DatePickerProps} from './datePicker';
 import type {FileService, SharingService} from './files';
 import type {LocationService} from './location';
+import type {MapOverlays, MapViewProps} from './map';
 import type {
   CompressionService,
   PickerService,
@@ -27,6 +28,9 @@ export interface DeviceServices {
   openSettings(): Promise<void>;
   /** Fills its parent and starts playing when mounted. */
   VideoPlayer: ComponentType<VideoPlayerProps>;
+  /** Fills its parent. Screens use it through MapCanvas. */
+  MapView: ComponentType<MapViewProps>;
+  mapOverlays: MapOverlays;
   /** Opens when mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -1,0 +1,49 @@
+import {memo, useContext} from 'react';
+import {StyleSheet, Text} from 'react-native';
+import {useDevice} from '../../hooks/useRuntime';
+import {applyOpacity} from '../../styles/mapColors';
+import {darkTheme, lightTheme, type Theme} from '../../styles/theme';
+import type {LatLng} from '../../types/geometry';
+import {DarkBaseMapContext} from './mapPalette';
+import {Z_INDEXES} from './zIndexes';
+
+interface AreaNameOverlayProps {
+  text: string;
+  position: LatLng;
+}
+
+export const AreaNameOverlay = memo(function AreaNameOverlay({
+  text,
+  position,
+}: AreaNameOverlayProps) {
+  const {ViewMarker} = useDevice().mapOverlays;
+  const tone = useContext(DarkBaseMapContext) ? 'dark' : 'light';
+  return (
+    <ViewMarker
+      key={`${tone}:${text}`}
+      position={position}
+      zIndex={Z_INDEXES.label}>
+      <Text aria-hidden allowFontScaling={false} style={styles[tone]}>
+        {text}
+      </Text>
+    </ViewMarker>
+  );
+});
+
+function createLabelStyle({colors}: Theme) {
+  return {
+    paddingHorizontal: 4,
+    borderRadius: 5,
+    overflow: 'hidden',
+    fontSize: 12,
+    lineHeight: 17,
+    fontWeight: '600',
+    color: colors.text,
+    backgroundColor: applyOpacity(colors.background, 0.7),
+  } as const;
+}
+
+const styles = StyleSheet.create({
+  light: createLabelStyle(lightTheme),
+  dark: createLabelStyle(darkTheme),
+});

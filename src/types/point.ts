@@ -1,0 +1,16 @@
+import type {Point, Role} from './api';
+
+/** A point as the phone holds it, with the signed-in user's role. */
+export type CachedPoint = Point & {role: Role};
+
+export type OwnerColor = 'green' | 'amber' | 'blue' | 'rose' | 'teal' | 'rust';
+
+export interface CachedOwner {
+  id: string;
+  displayName: string;
+  color: OwnerColor;
+  /** The cursor of the last stored page; null before the first one. */
+  syncCursor: string | null;
+  /** True between the first and the last page of a reset. */
+  isResetPending: boolean;
+}

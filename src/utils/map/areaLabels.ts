@@ -1,0 +1,49 @@
+import type {LatLng} from '../../types/geometry';
+import type {CachedPoint} from '../../types/point';
+import type {AreaPart} from './areaParts';
+import {getWorldSize} from './mercator';
+
+const MAX_LABEL_LENGTH = 22;
+/** Average advance, in points, of a character of the label font. */
+const CHARACTER_WIDTH = 6.6;
+const WIDE_CHARACTER_WIDTH = 12;
+const FIRST_WIDE_CHARACTER = '\u2e80';
+const LABEL_HEIGHT = 16;
+/** One line of text fits a little beyond the part's largest inscribed circle. */
+const WIDTH_PER_CLEARANCE = 2.4;
+
+export interface AreaLabel {
+  pointId: string;
+  text: string;
+  position: LatLng;
+}
+
+/** Returns the label of `area` when its name fits inside `part` at `zoom`. */
+export function fitAreaLabel(
+  area: CachedPoint,
+  part: AreaPart,
+  zoom: number,
+): AreaLabel | null {
+  const characters = Array.from(area.name);
+  if (characters.length > MAX_LABEL_LENGTH) {
+    characters.splice(MAX_LABEL_LENGTH - 1, Infinity, '…');
+  }
+  const textWidth = characters.reduce(
+    (width, character) =>
+      width +
+      (character < FIRST_WIDE_CHARACTER
+        ? CHARACTER_WIDTH
+        : WIDE_CHARACTER_WIDTH),
+    0,
+  );
+  const requiredSize =
+    Math.max(textWidth, 2 * LABEL_HEIGHT) / getWorldSize(zoom);
+  // The extent rules out most parts before the costly anchor is computed.
+  if (part.extent < requiredSize) {
+    return null;
+  }
+  const {position, clearance} = part.getLabelAnchor();
+  return clearance * WIDTH_PER_CLEARANCE >= requiredSize
+    ? {pointId: area.id, text: characters.join(''), position}
+    : null;
+}
