@@ -1,10 +1,36 @@
-import {OfflineBanner} from '../../components/OfflineBanner';
-import {Screen} from '../../components/Screen';
+import {View} from 'react-native';
+import {createThemedStyles} from '../../styles/themeContext';
+import {MapBottomBar, MapTopBar} from './MapBars';
+import {MapSheets} from './MapSheets';
+import {MapToolbar} from './MapToolbar';
+import {OwnersButton} from './owners/OwnersButton';
+import {PointMap} from './PointMap';
+import {SearchMarker} from './SearchMarker';
+import {EmptyMapNotice, SyncBanner} from './SyncStatus';
+import {useMapLayout} from './useMapLayout';
 
 export function MapScreen() {
+  const styles = useStyles();
+  const {insets, onScreenLayout, onBottomBarLayout} = useMapLayout();
   return (
-    <Screen>
-      <OfflineBanner detail="showing your saved map" />
-    </Screen>
+    <View style={styles.screen} onLayout={onScreenLayout}>
+      <PointMap insets={insets}>
+        <SearchMarker />
+      </PointMap>
+      <MapTopBar>
+        <SyncBanner />
+      </MapTopBar>
+      <MapBottomBar onLayout={onBottomBarLayout}>
+        <EmptyMapNotice />
+        <MapToolbar>
+          <OwnersButton />
+        </MapToolbar>
+      </MapBottomBar>
+      <MapSheets />
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  screen: {flex: 1, overflow: 'hidden', backgroundColor: colors.surfaceMuted},
+}));

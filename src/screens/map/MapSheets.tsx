@@ -1,0 +1,38 @@
+import {useEffect} from 'react';
+import {useMapActions, useMapState} from '../../hooks/useMap';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import {selectPointId} from '../../store/mapStore';
+import {OverlapSheet} from './OverlapSheet';
+import {OwnersSheet} from './owners/OwnersSheet';
+
+/** Ends the selection when its point is deleted or no longer shared. */
+function useDeselectionOnRemoval() {
+  const {mapStore, pointCache} = useWorkspace();
+  useEffect(
+    () =>
+      pointCache.subscribeToRemovals(pointIds => {
+        const selectedId = selectPointId(mapStore.getState());
+        if (selectedId !== null && pointIds.includes(selectedId)) {
+          mapStore.setState({sheet: null});
+        }
+      }),
+    [mapStore, pointCache],
+  );
+}
+
+/** The one open sheet, if any. */
+export function MapSheets() {
+  const sheet = useMapState(state => state.sheet);
+  const {closeSheet} = useMapActions();
+  useDeselectionOnRemoval();
+  switch (sheet?.type) {
+    case 'point':
+      return null;
+    case 'overlap':
+      return <OverlapSheet pointIds={sheet.pointIds} onClose={closeSheet} />;
+    case 'owners':
+      return <OwnersSheet onClose={closeSheet} />;
+    case undefined:
+      return null;
+  }
+}

@@ -1,0 +1,94 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Icon, type IconName} from '../../components/Icon';
+import {PressableSurface} from '../../components/PressableSurface';
+import {radius, shadows, spacing} from '../../styles/theme';
+import {createThemedStyles} from '../../styles/themeContext';
+
+const BUTTON_WIDTH = 72;
+
+export function MapToolbar({children}: {children: ReactNode}) {
+  return (
+    <View role="toolbar" aria-label="Map tools" style={useStyles().toolbar}>
+      {children}
+    </View>
+  );
+}
+
+interface MapToolbarButtonProps {
+  label: string;
+  icon: IconName;
+  onPress(): void;
+  /** Fills the button: the screen's main action. */
+  isPrimary?: boolean;
+  /** Adds a dot: a filter or mode is in effect. */
+  isActive?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function MapToolbarButton({
+  label,
+  icon,
+  onPress,
+  isPrimary = false,
+  isActive = false,
+  accessibilityLabel = label,
+}: MapToolbarButtonProps) {
+  const styles = useStyles();
+  const color = isPrimary ? 'onPrimary' : 'text';
+  return (
+    <PressableSurface
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={[styles.button, isPrimary && styles.primary]}>
+      <View>
+        <Icon name={icon} color={color} />
+        {isActive && <View style={styles.dot} />}
+      </View>
+      <AppText
+        variant="label"
+        color={color}
+        isCentered
+        numberOfLines={2}
+        allowFontScaling={false}
+        style={styles.label}>
+        {label}
+      </AppText>
+    </PressableSurface>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  toolbar: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    maxWidth: '100%',
+    padding: 6,
+    borderRadius: radius.sheet - 2,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
+  },
+  button: {
+    width: BUTTON_WIDTH,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 54,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.card,
+  },
+  primary: {backgroundColor: colors.primary},
+  label: {fontSize: 12, lineHeight: 16, fontWeight: '500'},
+  dot: {
+    position: 'absolute',
+    top: -2,
+    right: -7,
+    width: 12,
+    height: 12,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,54 @@
+import type {ReactNode} from 'react';
+import {MapCanvas} from '../../components/map/MapCanvas';
+import {useWorkspace} from '../../hooks/useWorkspace';
+import type {MapInsets, Viewport} from '../../types/geometry';
+import {MIN_ZOOM} from '../../utils/map/camera';
+import {PointOverlays} from './PointOverlays';
+import {useCameraTarget} from './useCameraTarget';
+import {useMapTap} from './useMapTap';
+import {useScene} from './useScene';
+
+interface PointMapProps {
+  insets: MapInsets;
+  /** When false, taps select nothing, as while the user draws. */
+  isSelectable?: boolean;
+  /** Shown over the camera's centre. */
+  centerContent?: ReactNode;
+  /** Further overlays. */
+  children?: ReactNode;
+}
+
+/** The Map tab's map: the cached points, their selection and the remembered camera. */
+export function PointMap({
+  insets,
+  isSelectable = true,
+  centerContent,
+  children,
+}: PointMapProps) {
+  const {mapStore, mapSettingsStore} = useWorkspace();
+  const target = useCameraTarget();
+  const sceneContext = useScene();
+  const handleTap = useMapTap(sceneContext);
+
+  function handleViewportChange(viewport: Viewport) {
+    const {center, zoom} = viewport;
+    mapStore.setState({viewport, center});
+    // The world view of an empty map is not saved, so the first points are fitted later.
+    if (zoom > MIN_ZOOM + 1) {
+      mapSettingsStore.setState({lastCamera: {center, zoom}});
+    }
+  }
+
+  return (
+    <MapCanvas
+      target={target}
+      insets={insets}
+      centerContent={centerContent}
+      onPress={isSelectable ? handleTap : undefined}
+      onCenterChange={center => mapStore.setState({center})}
+      onViewportChange={handleViewportChange}>
+      {sceneContext && <PointOverlays context={sceneContext} />}
+      {children}
+    </MapCanvas>
+  );
+}
