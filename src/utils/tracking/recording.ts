@@ -1,0 +1,124 @@
+import type {LocationFix} from '../../types/location';
+import {createSamplerState, sampleFix, type SamplerState} from './sampler';
+
+/** The server's limit: 11 days of driving at one point per second. */
+export const MAX_TRACK_POINT_COUNT = 1_000_000;
+
+export type PauseReason = 'user' | 'interrupted' | 'permission' | 'full';
+
+/** The progress of one track. Its states move recording ↔ paused → saved. */
+export interface Recording {
+  state: 'recording' | 'paused' | 'saved';
+  pauseReason: PauseReason | null;
+  startedAt: number;
+  /** When the track was last paused. */
+  endedAt: number;
+  /** Time recorded up to the last pause. */
+  elapsedMs: number;
+  distanceM: number;
+  pointCount: number;
+  segmentCount: number;
+  /** Replaced on each resume, so `sampler.startedAt` is the time of that resume. */
+  sampler: SamplerState;
+}
+
+export interface RecordedPoint extends LocationFix {
+  seq: number;
+  segmentIndex: number;
+}
+
+export function startRecording(now: number): Recording {
+  return {
+    state: 'recording',
+    pauseReason: null,
+    startedAt: now,
+    endedAt: now,
+    elapsedMs: 0,
+    distanceM: 0,
+    pointCount: 0,
+    segmentCount: 0,
+    sampler: createSamplerState(now),
+  };
+}
+
+/** Returns the duration without pauses. */
+export function getDurationMs(recording: Recording, now: number): number {
+  const runningMs =
+    recording.state === 'recording' ? now - recording.sampler.startedAt : 0;
+  return recording.elapsedMs + Math.max(0, runningMs);
+}
+
+/** Returns the time of the last accepted fix, or of the resume if there is none. */
+export function getLastActivityAt({sampler}: Recording): number {
+  return sampler.lastFix?.timestamp ?? sampler.startedAt;
+}
+
+/** A pause that the user did not ask for is noticed late, so it takes effect from the last fix. */
+export function pauseRecording(
+  recording: Recording,
+  pauseReason: PauseReason,
+  now: number,
+): Recording {
+  if (recording.state !== 'recording') {
+    return recording;
+  }
+  const lastActivityAt = getLastActivityAt(recording);
+  const endedAt =
+    pauseReason === 'user' ? Math.max(now, lastActivityAt) : lastActivityAt;
+  return {
+    ...recording,
+    state: 'paused',
+    pauseReason,
+    endedAt: Math.max(endedAt, recording.startedAt),
+    elapsedMs: getDurationMs(recording, endedAt),
+  };
+}
+
+export function resumeRecording(recording: Recording, now: number): Recording {
+  if (recording.state !== 'paused' || recording.pauseReason === 'full') {
+    return recording;
+  }
+  return {
+    ...recording,
+    state: 'recording',
+    pauseReason: null,
+    sampler: createSamplerState(now),
+  };
+}
+
+export function saveRecording(recording: Recording, now: number): Recording {
+  const paused = pauseRecording(recording, 'user', now);
+  return {...paused, state: 'saved', pauseReason: null};
+}
+
+/** Samples `fixes`, oldest first. Only a track in the state recording changes. */
+export function applyFixes(
+  initialRecording: Recording,
+  fixes: LocationFix[],
+): {recording: Recording; points: RecordedPoint[]} {
+  let recording = initialRecording;
+  const points: RecordedPoint[] = [];
+  for (const fix of [...fixes].sort((a, b) => a.timestamp - b.timestamp)) {
+    if (recording.state !== 'recording') {
+      break;
+    }
+    const {state: sampler, sample} = sampleFix(recording.sampler, fix);
+    recording = {...recording, sampler};
+    if (sample) {
+      const {isSegmentStart, stepM, ...sampledFix} = sample;
+      const seq = recording.pointCount;
+      recording.pointCount += 1;
+      recording.segmentCount += isSegmentStart ? 1 : 0;
+      recording.distanceM += stepM;
+      points.push({
+        ...sampledFix,
+        seq,
+        segmentIndex: recording.segmentCount - 1,
+      });
+    }
+    if (recording.pointCount >= MAX_TRACK_POINT_COUNT) {
+      recording = pauseRecording(recording, 'full', fix.timestamp);
+    }
+  }
+  return {recording, points};
+}

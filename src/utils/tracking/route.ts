@@ -1,0 +1,87 @@
+import simplify from 'simplify-js';
+import type {Coordinates} from '../../types/location';
+import {getLongitudeScale, METRES_PER_DEGREE} from './haversine';
+
+/** A route always has fewer vertices than this. */
+export const ROUTE_VERTEX_LIMIT = 2000;
+// The spare quarter spreads the cost of one simplification over 500 new vertices.
+const SIMPLIFIED_VERTEX_COUNT = 1500;
+const MIN_TOLERANCE_M = 0.5;
+
+export interface RouteSegment {
+  segmentIndex: number;
+  vertices: Coordinates[];
+}
+
+/** The drawn form of a track: one line per segment, simplified to a bounded size. */
+export type Route = RouteSegment[];
+
+type RoutePoint = Coordinates & {segmentIndex: number};
+
+export function countVertices(route: Route): number {
+  return route.reduce((count, {vertices}) => count + vertices.length, 0);
+}
+
+/** Returns no vertices for a line that is smaller than `toleranceM`. */
+function simplifyLine(vertices: Coordinates[], toleranceM: number) {
+  const longitudeScale = getLongitudeScale(vertices[0]!.lat);
+  const projected = vertices.map(vertex => ({
+    x: vertex.lng * METRES_PER_DEGREE * longitudeScale,
+    y: vertex.lat * METRES_PER_DEGREE,
+    vertex,
+  }));
+  const first = projected[0]!;
+  const isVisible = projected.some(
+    ({x, y}) => Math.hypot(x - first.x, y - first.y) > toleranceM,
+  );
+  return isVisible
+    ? simplify(projected, toleranceM, true).map(
+        point => (point as typeof first).vertex,
+      )
+    : [];
+}
+
+function simplifyRoute(route: Route): Route {
+  for (let toleranceM = MIN_TOLERANCE_M; ; toleranceM *= 2) {
+    const simplified = route
+      .map(({segmentIndex, vertices}, index) => {
+        const line = simplifyLine(vertices, toleranceM);
+        // The last segment may still grow, from its last vertex.
+        const isOpen = index === route.length - 1;
+        return {
+          segmentIndex,
+          vertices: line.length === 0 && isOpen ? vertices.slice(-1) : line,
+        };
+      })
+      .filter(({vertices}) => vertices.length > 0);
+    if (countVertices(simplified) <= SIMPLIFIED_VERTEX_COUNT) {
+      return simplified;
+    }
+  }
+}
+
+function appendPoint(route: Route, {lat, lng, segmentIndex}: RoutePoint) {
+  const segment = route.at(-1);
+  if (segment?.segmentIndex !== segmentIndex) {
+    return [...route, {segmentIndex, vertices: [{lat, lng}]}];
+  }
+  const lastVertex = segment.vertices.at(-1)!;
+  if (lastVertex.lat === lat && lastVertex.lng === lng) {
+    return route;
+  }
+  const vertices = segment.vertices.concat({lat, lng});
+  return [...route.slice(0, -1), {segmentIndex, vertices}];
+}
+
+/**
+ * Appends `points`, in seq order. The cost of each point is bounded by
+ * ROUTE_VERTEX_LIMIT, however long the track is. Unchanged segments keep their identity.
+ */
+export function extendRoute(route: Route, points: RoutePoint[]): Route {
+  return points.reduce((previous, point) => {
+    const extended = appendPoint(previous, point);
+    return countVertices(extended) < ROUTE_VERTEX_LIMIT
+      ? extended
+      : simplifyRoute(extended);
+  }, route);
+}
