@@ -10,6 +10,7 @@ from hedgerow.points.router import router as points_router
 from hedgerow.shares.router import router as shares_router
 from hedgerow.sso.router import router as sso_router
 from hedgerow.sync.router import router as sync_router
+from hedgerow.tracks.router import router as tracks_router
 from hedgerow.users.router import router as users_router
 
 ROUTERS = [
@@ -25,5 +26,6 @@ ROUTERS = [
     friendships_router,
     groups_router,
     shares_router,
+    tracks_router,
     health_router,
 ]

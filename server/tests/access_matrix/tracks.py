@@ -13,7 +13,9 @@ def build_track_case(method, suffix="", owner=200, **options):
 
 CASES = [
     RouteCase("GET", "/tracks"),
-    RouteCase("POST", "/tracks", lambda team, actor: {"json": build_track()}, **expect_for_all(201)),
+    RouteCase(
+        "POST", "/tracks", lambda team, actor: {"json": build_track()}, **expect_for_all(201)
+    ),
     build_track_case("GET"),
     build_track_case("PATCH", json={"name": "North hedge"}),
     build_track_case("DELETE", owner=204),

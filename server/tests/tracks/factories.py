@@ -8,7 +8,11 @@ START_TIME = datetime(2026, 5, 4, 8, 0, tzinfo=UTC)
 
 
 def build_track(**overrides):
-    return {"id": generate_id(), "name": "Row check", "startedAt": "2026-05-04T08:00:00Z"} | overrides
+    return {
+        "id": generate_id(),
+        "name": "Row check",
+        "startedAt": "2026-05-04T08:00:00Z",
+    } | overrides
 
 
 def create_track(owner, **overrides):

@@ -82,7 +82,7 @@ def test_batches_in_any_order_give_the_result_of_one_batch(user, seq_batches):
 
 
 def test_batch_holds_at_most_1000_points(user, track):
-    assert "1000" in read_field_errors(send_points(user, track, build_walk(1001)))["points"]
+    assert "1,000" in read_field_errors(send_points(user, track, build_walk(1001)))["points"]
     assert read_json(send_points(user, track, build_walk(1000)))["pointCount"] == 1000
 
 
@@ -91,7 +91,9 @@ def test_batch_holds_at_most_1000_points(user, track):
     [("lat", 90.1), ("lng", -181), ("lat", "NaN"), ("accuracyM", -1), ("seq", 1_000_000)],
 )
 def test_invalid_point_rejects_the_whole_batch(user, track, name, value):
-    response = send_points(user, track, [build_track_point(0), build_track_point(1) | {name: value}])
+    response = send_points(
+        user, track, [build_track_point(0), build_track_point(1) | {name: value}]
+    )
 
     assert f"points.1.{name}" in read_field_errors(response)
     assert read_points(user, track) == []

@@ -74,7 +74,12 @@ def test_sharing_points_shares_no_tracks(team):
 
 def test_save_stores_name_end_and_duration(user):
     track = create_track(user)
-    changes = {"name": "Dyke", "state": "saved", "endedAt": "2026-05-04T09:00:00Z", "durationSec": 95}
+    changes = {
+        "name": "Dyke",
+        "state": "saved",
+        "endedAt": "2026-05-04T09:00:00Z",
+        "durationSec": 95,
+    }
 
     update_track(user, track, **changes)
 
