@@ -7,6 +7,7 @@ import {addHistoryRoutes} from './routes/history';
 import {addPointRoutes} from './routes/points';
 import {addShareRoutes} from './routes/shares';
 import {addSyncRoutes} from './routes/sync';
+import {addTrackRoutes} from './routes/tracks';
 import {addUserRoutes} from './routes/users';
 import type {State} from './state';
 
@@ -21,6 +22,7 @@ export function createApp(state: State): Hono {
   addPointRoutes(app, state);
   addShareRoutes(app, state);
   addSyncRoutes(app, state);
+  addTrackRoutes(app, state);
 
   app.notFound(context =>
     context.json({code: 'not_found', message: 'No such route.'}, 404),

@@ -4,6 +4,7 @@ import type {FriendshipRecord} from './routes/friendships';
 import type {GroupRecord} from './routes/groups';
 import type {ChangeRecord} from './routes/history';
 import type {ShareRecord} from './routes/shares';
+import type {TrackRecord} from './routes/tracks';
 import type {UserRecord} from './routes/users';
 import type {RefreshTokenRecord, TokenFamily} from './tokens';
 
@@ -27,6 +28,7 @@ export function createState() {
     shares: new Map<string, ShareRecord>(),
     points: new Map<string, PointRecord>(),
     tombstones: new Map<string, Tombstone>(),
+    tracks: new Map<string, TrackRecord>(),
     pointChanges: [] as ChangeRecord[],
   };
 }

@@ -3,9 +3,10 @@ import type {
   LocationService,
   LocationTaskHandler,
 } from '../../src/services/device/types/location';
-import type {Coordinates, LocationFix} from '../../src/types/location';
+import type {LatLng} from '../../src/types/geometry';
+import type {LocationFix} from '../../src/types/location';
 
-export const DEFAULT_POSITION: Coordinates = {lat: 52.41, lng: 4.97};
+export const DEFAULT_POSITION: LatLng = {lat: 52.41, lng: 4.97};
 const PRECISE_ACCURACY_M = 4;
 const APPROXIMATE_ACCURACY_M = 2000;
 
@@ -17,7 +18,7 @@ export class SimulatedLocation implements LocationService {
   hasAlwaysPermission = false;
   isSwitchedOn = true;
   /** Reported to each new watch. Null simulates a phone with no signal. */
-  position: Coordinates | null = DEFAULT_POSITION;
+  position: LatLng | null = DEFAULT_POSITION;
   isTaskRunning = false;
   private readonly listeners = new Set<(fix: LocationFix) => void>();
   private taskHandler: LocationTaskHandler | null = null;
@@ -30,8 +31,14 @@ export class SimulatedLocation implements LocationService {
     return this.permission === 'precise' || this.permission === 'approximate';
   }
 
+  /** The task outlives the process, as on a phone. Its handler and the watches do not. */
+  terminateProcess(): void {
+    this.listeners.clear();
+    this.taskHandler = null;
+  }
+
   /** Returns a fix at `position`, taken now. */
-  createFix({lat, lng}: Coordinates): LocationFix {
+  createFix({lat, lng}: LatLng): LocationFix {
     const accuracyM =
       this.permission === 'approximate'
         ? APPROXIMATE_ACCURACY_M

@@ -1,4 +1,5 @@
-import type {Coordinates, LocationFix} from '../../src/types/location';
+import type {LatLng} from '../../src/types/geometry';
+import type {LocationFix} from '../../src/types/location';
 import {
   getLongitudeScale,
   METRES_PER_DEGREE,
@@ -6,10 +7,10 @@ import {
 import {DEFAULT_POSITION} from './SimulatedLocation';
 
 export function offsetPosition(
-  {lat, lng}: Coordinates,
+  {lat, lng}: LatLng,
   northM: number,
   eastM = 0,
-): Coordinates {
+): LatLng {
   return {
     lat: lat + northM / METRES_PER_DEGREE,
     lng: lng + eastM / METRES_PER_DEGREE / getLongitudeScale(lat),
@@ -18,7 +19,7 @@ export function offsetPosition(
 
 export interface WalkOptions {
   distanceM: number;
-  from?: Coordinates;
+  from?: LatLng;
   startedAt?: number;
   speedMPerSec?: number;
   /** Degrees clockwise from north. */

@@ -8,6 +8,7 @@ import {
 import {MenuProvider} from 'react-native-popup-menu';
 import {App} from '../../App';
 import {getRuntime} from '../../src/services/runtime';
+import {defineLocationTask} from '../../src/services/tracking/locationTask';
 import {createFakeBackend, type FakeBackend} from '../fake-backend';
 import type {TestUser} from './seeding';
 import {createTestDevice, restartProcess, type TestDevice} from './testDevice';
@@ -22,6 +23,7 @@ async function launchApp(device: TestDevice) {
   Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
   render(<App services={device} />);
   const runtime = getRuntime(device);
+  defineLocationTask(runtime);
   await waitFor(() => screen.getAllByText(/./), {interval: 5});
   return {
     device,

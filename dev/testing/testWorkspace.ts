@@ -2,6 +2,7 @@ import {logIn} from '../../src/services/api/auth';
 import {createPublicClient} from '../../src/services/api/client';
 import {getRuntime} from '../../src/services/runtime';
 import {SessionManager} from '../../src/services/session/sessionManager';
+import {defineLocationTask} from '../../src/services/tracking/locationTask';
 import type {FakeBackend} from '../fake-backend';
 import type {TestUser} from './seeding';
 import {createTestDevice, restartProcess, type TestDevice} from './testDevice';
@@ -20,6 +21,7 @@ export async function storeSession(
 
 async function launchRuntime(device: TestDevice, userId: string) {
   const runtime = getRuntime(device);
+  defineLocationTask(runtime);
   await runtime.sessions.restoreSession();
   return {
     device,

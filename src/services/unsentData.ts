@@ -10,5 +10,8 @@ export async function flushUnsentData(
   workspace: Workspace,
 ): Promise<UnsentCount[]> {
   const draftCount = Object.keys(workspace.drafts.store.getState()).length;
-  return [{noun: 'draft', count: draftCount}].filter(({count}) => count > 0);
+  return [
+    {noun: 'track', count: await workspace.tracking.flushTracks()},
+    {noun: 'draft', count: draftCount},
+  ].filter(({count}) => count > 0);
 }

@@ -14,6 +14,7 @@ import {createFileTransfers} from './files/fileTransfers';
 import {removeUserFiles} from './files/userPaths';
 import {PointCache} from './sync/pointCache';
 import {PointSync} from './sync/pointSync';
+import {openTracking} from './tracking/openTracking';
 
 interface WorkspaceOptions {
   userId: string;
@@ -39,7 +40,8 @@ export async function openWorkspace({
   const pointSync = new PointSync(api, pointCache);
   const mapSettingsStore = await openMapSettingsStore(userId);
   const mapStore = createMapStore(mapSettingsStore.getState().lastCamera);
-  const {files} = device;
+  const {files, location} = device;
+  const tracking = await openTracking({userId, api, database, location});
   const fileTransfers = createFileTransfers({
     files,
     baseUrl: device.httpDefaults.baseURL,
@@ -60,6 +62,7 @@ export async function openWorkspace({
     pointSync,
     mapSettingsStore,
     mapStore,
+    tracking,
     files,
     fileTransfers,
   };
@@ -70,6 +73,7 @@ export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
 /** Stops the workspace's services and deletes what the server can send again. Tracks and drafts stay. */
 export async function purgeCachedData(workspace: Workspace): Promise<void> {
   workspace.pointSync.stop();
+  await workspace.tracking.close();
   await workspace.pointCache.purge();
   await workspace.queries.purge();
   await removeUserFiles(workspace.files, 'cache', workspace.userId);
@@ -78,6 +82,7 @@ export async function purgeCachedData(workspace: Workspace): Promise<void> {
 /** Deletes everything that the phone holds for the workspace's user. */
 export async function eraseUserData(workspace: Workspace): Promise<void> {
   await purgeCachedData(workspace);
+  await workspace.tracking.recorder.discardTrack();
   await eraseDatabase(workspace.database);
   await removeUserStorageKeys(workspace.userId);
   await removeUserFiles(workspace.files, 'documents', workspace.userId);

@@ -1,9 +1,8 @@
 import type {LocationPermission} from '../../../src/services/device/types/location';
-import type {Coordinates, LocationFix} from '../../../src/types/location';
-import {
-  DEFAULT_POSITION,
-  SimulatedLocation,
-} from '../../location/SimulatedLocation';
+import type {LatLng} from '../../../src/types/geometry';
+import type {LocationFix} from '../../../src/types/location';
+import {FARM_CENTER} from '../../demo/coordinates';
+import {SimulatedLocation} from '../../location/SimulatedLocation';
 import {generateWalk, type WalkOptions} from '../../location/walks';
 
 export const LOCATION_MODES = [
@@ -22,13 +21,14 @@ const FIX_INTERVAL_MS = 1000;
 interface StoredState {
   mode: LocationMode;
   permission: LocationPermission;
-  position: Coordinates;
+  position: LatLng;
 }
 
 /** Reports a position each second: the current one, or the next of a replay. Its state survives a reload. */
 export class PreviewLocation extends SimulatedLocation {
   mode: LocationMode = 'allowed';
-  private lastPosition = DEFAULT_POSITION;
+  override position: LatLng | null = FARM_CENTER;
+  private lastPosition: LatLng = FARM_CENTER;
   private pendingFixes: LocationFix[] = [];
 
   constructor() {
@@ -53,7 +53,7 @@ export class PreviewLocation extends SimulatedLocation {
     document.dispatchEvent(new Event('visibilitychange'));
   }
 
-  async moveTo(position: Coordinates): Promise<void> {
+  async moveTo(position: LatLng): Promise<void> {
     this.pendingFixes = [];
     this.position = position;
     await this.emitFixes([this.createFix(position)]);

@@ -1,4 +1,4 @@
-import type {Coordinates} from '../../types/location';
+import type {LatLng} from '../../types/geometry';
 
 /** The mean radius of the WGS84 ellipsoid. The server uses the same value. */
 const EARTH_RADIUS_M = 6_371_008.8;
@@ -12,7 +12,7 @@ export function getLongitudeScale(lat: number): number {
 }
 
 /** Returns the haversine distance in metres. */
-export function measureDistance(from: Coordinates, to: Coordinates): number {
+export function measureDistance(from: LatLng, to: LatLng): number {
   const halfLatDelta = ((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2;
   const halfLngDelta = ((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2;
   const haversine =
@@ -24,7 +24,7 @@ export function measureDistance(from: Coordinates, to: Coordinates): number {
 }
 
 /** Returns the initial bearing in degrees clockwise from north, from 0 to below 360. */
-export function measureBearing(from: Coordinates, to: Coordinates): number {
+export function measureBearing(from: LatLng, to: LatLng): number {
   const fromLat = from.lat * RADIANS_PER_DEGREE;
   const toLat = to.lat * RADIANS_PER_DEGREE;
   const lngDelta = (to.lng - from.lng) * RADIANS_PER_DEGREE;

@@ -1,5 +1,5 @@
 import simplify from 'simplify-js';
-import type {Coordinates} from '../../types/location';
+import type {LatLng} from '../../types/geometry';
 import {getLongitudeScale, METRES_PER_DEGREE} from './haversine';
 
 /** A route always has fewer vertices than this. */
@@ -10,20 +10,20 @@ const MIN_TOLERANCE_M = 0.5;
 
 export interface RouteSegment {
   segmentIndex: number;
-  vertices: Coordinates[];
+  vertices: LatLng[];
 }
 
 /** The drawn form of a track: one line per segment, simplified to a bounded size. */
 export type Route = RouteSegment[];
 
-type RoutePoint = Coordinates & {segmentIndex: number};
+type RoutePoint = LatLng & {segmentIndex: number};
 
 export function countVertices(route: Route): number {
   return route.reduce((count, {vertices}) => count + vertices.length, 0);
 }
 
 /** Returns no vertices for a line that is smaller than `toleranceM`. */
-function simplifyLine(vertices: Coordinates[], toleranceM: number) {
+function simplifyLine(vertices: LatLng[], toleranceM: number) {
   const longitudeScale = getLongitudeScale(vertices[0]!.lat);
   const projected = vertices.map(vertex => ({
     x: vertex.lng * METRES_PER_DEGREE * longitudeScale,

@@ -1,5 +1,6 @@
 import {createDrafts} from './createDrafts';
 import {createPoints} from './createPoints';
+import {createTracks} from './createTracks';
 
 export interface Migration {
   name: string;
@@ -7,4 +8,8 @@ export interface Migration {
 }
 
 /** Applied in order, once per database. Append new ones; never edit a released one. */
-export const MIGRATIONS: Migration[] = [createDrafts, createPoints];
+export const MIGRATIONS: Migration[] = [
+  createDrafts,
+  createPoints,
+  createTracks,
+];
