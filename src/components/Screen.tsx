@@ -1,5 +1,5 @@
-import type {ReactElement, ReactNode} from 'react';
-import {View, type RefreshControlProps} from 'react-native';
+import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {Keyboard, View, type RefreshControlProps} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../styles/theme';
@@ -34,22 +34,31 @@ export function useContentPadding() {
 
 interface ScrollScreenProps extends ScreenProps {
   refreshControl?: ReactElement<RefreshControlProps>;
+  /** Blocks input while a form is being sent, since later typing would be lost. */
+  isLocked?: boolean;
 }
 
 /** A screen whose children stack in a column that scrolls clear of the keyboard. */
 export function ScrollScreen({
   header,
   refreshControl,
+  isLocked = false,
   children,
 }: ScrollScreenProps) {
   const styles = useStyles();
   const padding = useContentPadding();
+  useEffect(() => {
+    if (isLocked) {
+      Keyboard.dismiss();
+    }
+  }, [isLocked]);
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView
         bottomOffset={spacing.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        style={isLocked && styles.locked}
         contentContainerStyle={[styles.content, padding]}>
         {children}
       </KeyboardAwareScrollView>
@@ -59,5 +68,6 @@ export function ScrollScreen({
 
 const useStyles = createThemedStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
+  locked: {pointerEvents: 'none'},
   content: {flexGrow: 1, gap: spacing.lg},
 }));

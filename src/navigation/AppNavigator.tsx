@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {PointEditorScreen} from '../screens/point/PointEditorScreen';
 import type {AppRoutes} from '../types/navigation';
-import {STACK_OPTIONS} from './screenOptions';
+import {FORM_OPTIONS, STACK_OPTIONS} from './screenOptions';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<AppRoutes>();
@@ -9,6 +10,11 @@ export function AppNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen
+        name="PointEditor"
+        component={PointEditorScreen}
+        options={FORM_OPTIONS}
+      />
     </Stack.Navigator>
   );
 }

@@ -36,3 +36,27 @@ export async function openDraftRepository(
     },
   };
 }
+
+/** Removes all but the user's own input from the drafts of points that are no longer visible. */
+export function redactEditDrafts(
+  drafts: DraftRepository,
+  pointIds: string[],
+): void {
+  for (const draft of Object.values(drafts.store.getState())) {
+    if (draft.kind !== 'edit' || !pointIds.includes(draft.id)) {
+      continue;
+    }
+    const {base, values, editedFieldIds} = draft;
+    const fields = values.fields.filter(({id}) => editedFieldIds.includes(id));
+    const inputs = Object.fromEntries(
+      fields.map(({id}) => [id, values.inputs[id] ?? '']),
+    );
+    drafts
+      .saveDraft({
+        ...draft,
+        base: {...base, fields: []},
+        values: {...values, fields, inputs},
+      })
+      .catch(console.error);
+  }
+}

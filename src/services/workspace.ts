@@ -9,7 +9,7 @@ import {
 import {openQueryCache} from './api/queryCache';
 import {eraseDatabase, openUserDatabase} from './database/openDatabase';
 import type {DeviceServices} from './device/types';
-import {openDraftRepository} from './drafts';
+import {openDraftRepository, redactEditDrafts} from './drafts';
 import {createFileTransfers} from './files/fileTransfers';
 import {removeUserFiles} from './files/userPaths';
 import {PointCache} from './sync/pointCache';
@@ -49,6 +49,9 @@ export async function openWorkspace({
     getIsOnline: () => networkStore.getState().isOnline,
   });
 
+  pointCache.subscribeToRemovals(pointIds =>
+    redactEditDrafts(drafts, pointIds),
+  );
   pointSync.start(networkStore);
 
   return {

@@ -6,7 +6,7 @@ export type Schemas = components['schemas'];
 export type Account = Schemas['Account'];
 export type AccountUpdate = Schemas['AccountUpdate'];
 export type AuthResult = Schemas['AuthResult'];
-export type Credentials = {email: string; password: string};
+export type Credentials = Schemas['Credentials'];
 export type Tokens = Schemas['Tokens'];
 export type UserSummary = Schemas['UserSummary'];
 

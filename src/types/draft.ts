@@ -14,6 +14,7 @@ export interface EditDraft {
   updatedAt: number;
   base: EditBase;
   values: PointFormValues;
+  editedFieldIds: string[];
 }
 
 export type Draft = EditDraft;

@@ -2,7 +2,7 @@ import type {PointField} from '../types/api';
 import {parseDecimalInput} from './decimalInput';
 import type {DecimalSeparator} from './formatting';
 import {areValuesEqual, type PointContent} from './pointChanges';
-import {getLabelKey, MAX_POINT_NAME_LENGTH} from './pointRules';
+import {findFieldOfKind, MAX_POINT_NAME_LENGTH} from './pointRules';
 import {normalizeText} from './text';
 import {findTextError} from './validation';
 
@@ -129,14 +129,31 @@ export function copyFieldInputs(
     inputs: {...target.inputs},
   };
   for (const field of fields) {
-    const match = target.fields.find(
-      ({label, type}) =>
-        type === field.type && getLabelKey(label) === getLabelKey(field.label),
-    );
+    const match = findFieldOfKind(target.fields, field);
     if (!match) {
       result.fields.push(field);
     }
     result.inputs[(match ?? field).id] = source.inputs[field.id] ?? '';
   }
   return result;
+}
+
+export function addFormField(
+  values: PointFormValues,
+  field: FieldDefinition,
+): PointFormValues {
+  return {
+    ...values,
+    fields: [...values.fields, field],
+    inputs: {...values.inputs, [field.id]: ''},
+  };
+}
+
+export function removeFormField(
+  values: PointFormValues,
+  fieldId: string,
+): PointFormValues {
+  const {[fieldId]: _removed, ...inputs} = values.inputs;
+  const fields = values.fields.filter(field => field.id !== fieldId);
+  return {...values, fields, inputs};
 }

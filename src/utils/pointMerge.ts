@@ -5,7 +5,7 @@ import {
   isOrderChanged,
   type PointContent,
 } from './pointChanges';
-import {getLabelKey} from './pointRules';
+import {findFieldOfKind} from './pointRules';
 
 type FieldValue = PointField['value'];
 
@@ -44,12 +44,9 @@ function adoptTheirIds(
   const baseFields = indexFields(base.fields);
   const theirAdditions = theirs.fields.filter(({id}) => !baseFields.has(id));
   return mine.fields.map(field => {
-    const twin = theirAdditions.find(
-      ({label, type}) =>
-        type === field.type && getLabelKey(label) === getLabelKey(field.label),
-    );
-    return twin && !baseFields.has(field.id)
-      ? {...twin, value: field.value ?? twin.value}
+    const theirField = findFieldOfKind(theirAdditions, field);
+    return theirField && !baseFields.has(field.id)
+      ? {...theirField, value: field.value ?? theirField.value}
       : field;
   });
 }

@@ -65,3 +65,14 @@ export function filterSuggestions(
     })
     .slice(0, MAX_SUGGESTION_COUNT);
 }
+
+/** Returns the field with the label and type of `kind`. */
+export function findFieldOfKind<Field extends FieldKind>(
+  fields: Field[],
+  kind: FieldKind,
+): Field | undefined {
+  const key = getLabelKey(kind.label);
+  return fields.find(
+    ({label, type}) => type === kind.type && getLabelKey(label) === key,
+  );
+}

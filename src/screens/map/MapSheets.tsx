@@ -2,8 +2,10 @@ import {useEffect} from 'react';
 import {useMapActions, useMapState} from '../../hooks/useMap';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {selectPointId} from '../../store/mapStore';
+import {PointSheet} from '../point/PointSheet';
 import {OverlapSheet} from './OverlapSheet';
 import {OwnersSheet} from './owners/OwnersSheet';
+import {MAP_SHEET_SNAP_POINTS} from './useMapLayout';
 
 /** Ends the selection when its point is deleted or no longer shared. */
 function useDeselectionOnRemoval() {
@@ -27,7 +29,13 @@ export function MapSheets() {
   useDeselectionOnRemoval();
   switch (sheet?.type) {
     case 'point':
-      return null;
+      return (
+        <PointSheet
+          pointId={sheet.pointId}
+          snapPoints={MAP_SHEET_SNAP_POINTS}
+          onClose={closeSheet}
+        />
+      );
     case 'overlap':
       return <OverlapSheet pointIds={sheet.pointIds} onClose={closeSheet} />;
     case 'owners':

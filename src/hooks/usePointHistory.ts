@@ -1,0 +1,19 @@
+import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
+import {fetchPointHistory} from '../services/api/history';
+import type {Point} from '../types/api';
+import {buildQueryKey} from './queryKeys';
+import {useWorkspace} from './useWorkspace';
+
+/** Returns the point's changes, newest first. A new version fetches them again. */
+export function usePointHistory({id, version}: Point) {
+  const {api} = useWorkspace();
+  return useInfiniteQuery({
+    queryKey: buildQueryKey('history', id, version),
+    queryFn: ({pageParam}) => fetchPointHistory(api, id, pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
+    select: ({pages}) => pages.flatMap(page => page.items),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}

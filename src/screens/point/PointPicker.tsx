@@ -1,0 +1,91 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Divider} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {ListRow} from '../../components/ListRow';
+import {Screen, useContentPadding} from '../../components/Screen';
+import {TabHeader} from '../../components/ScreenHeader';
+import {SearchField} from '../../components/SearchField';
+import {useBackButton} from '../../hooks/useBackButton';
+import {useOwners, usePoints} from '../../hooks/usePoints';
+import {spacing} from '../../styles/theme';
+import type {CachedPoint} from '../../types/point';
+import {canEditPoint} from '../../utils/pointRules';
+
+interface PointPickerProps {
+  title: string;
+  /** Shown above the points, for choices that are not one. */
+  listHeader?: ReactElement;
+  onPick(point: CachedPoint): void;
+  onCancel(): void;
+}
+
+/** A full-screen, searchable list of the points that the user can edit. */
+export function PointPicker({
+  title,
+  listHeader,
+  onPick,
+  onCancel,
+}: PointPickerProps) {
+  const points = usePoints();
+  const owners = useOwners();
+  const padding = useContentPadding();
+  const [text, setText] = useState('');
+  const matches = useMemo(
+    () =>
+      points.filter(
+        point =>
+          canEditPoint(point.role) &&
+          point.name.toLowerCase().includes(text.trim().toLowerCase()),
+      ),
+    [points, text],
+  );
+  useBackButton(true, onCancel);
+
+  const cancelButton = (
+    <Button label="Cancel" variant="text" shape="pill" onPress={onCancel} />
+  );
+  return (
+    <Screen header={<TabHeader title={title} action={cancelButton} />}>
+      <View style={styles.search}>
+        <SearchField
+          placeholder="Search by name"
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+      <FlashList
+        data={matches}
+        keyExtractor={point => point.id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={padding}
+        ListHeaderComponent={listHeader}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-off"
+            title="No points found"
+            message="Only points that you can edit are listed here."
+          />
+        }
+        renderItem={({item: point}) => (
+          <ListRow
+            title={point.name}
+            subtitle={
+              owners.find(owner => owner.id === point.ownerId)?.displayName ??
+              undefined
+            }
+            icon={point.kind === 'area' ? 'pentagon' : 'place'}
+            onPress={() => onPick(point)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({search: {paddingHorizontal: spacing.lg}});

@@ -1,0 +1,68 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {IconButton} from '../../../components/IconButton';
+import {spacing} from '../../../styles/theme';
+import type {FieldDefinition, FieldInput} from '../../../utils/pointForm';
+import {DateValueInput} from '../fields/DateValueInput';
+import {NumberValueInput} from '../fields/NumberValueInput';
+import {TextValueInput} from '../fields/TextValueInput';
+
+interface FieldEditorProps {
+  field: FieldDefinition;
+  input: FieldInput;
+  error?: string;
+  onChange(fieldId: string, input: FieldInput): void;
+  onDelete(field: FieldDefinition): void;
+}
+
+function ValueInput({field, input, error, onChange}: FieldEditorProps) {
+  if (Array.isArray(input)) {
+    return null;
+  }
+  const inputProps = {
+    label: field.label,
+    input,
+    error,
+    onChange: (text: string) => onChange(field.id, text),
+  };
+  switch (field.type) {
+    case 'number':
+      return <NumberValueInput {...inputProps} />;
+    case 'date':
+      return <DateValueInput {...inputProps} />;
+    default:
+      return <TextValueInput {...inputProps} />;
+  }
+}
+
+/** One item of the form. Memoised, because a point has up to 200. */
+export const FieldEditor = memo(function FieldEditor(props: FieldEditorProps) {
+  const {field, onDelete} = props;
+  return (
+    <View style={styles.item}>
+      <View style={styles.heading}>
+        <AppText
+          variant="labelStrong"
+          color="textSecondary"
+          style={styles.label}>
+          {field.label}
+        </AppText>
+        <IconButton
+          icon="delete-outline"
+          accessibilityLabel={`Delete ${field.label}`}
+          color="textSecondary"
+          onPress={() => onDelete(field)}
+        />
+      </View>
+      <ValueInput {...props} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The delete button's 44-point target already separates the items.
+  item: {marginTop: -spacing.md},
+  heading: {flexDirection: 'row', alignItems: 'flex-end'},
+  label: {flex: 1, paddingBottom: 6},
+});

@@ -1,0 +1,65 @@
+import {StyleSheet, View} from 'react-native';
+import {Banner, ErrorBanner} from '../../../components/Banner';
+import {OfflineBanner} from '../../../components/OfflineBanner';
+import type {PointEditor} from '../../../hooks/usePointEditor';
+import {useIsOnline} from '../../../hooks/useRuntime';
+import {hasErrorCode} from '../../../services/api/apiError';
+import {spacing} from '../../../styles/theme';
+
+interface SaveStatusProps {
+  editor: PointEditor;
+  isPointMissing: boolean;
+  isDraftRestored: boolean;
+  onChooseTarget(): void;
+}
+
+function StatusBanner({
+  editor: {saveError, errors, submitForm},
+  isPointMissing,
+  isDraftRestored,
+  onChooseTarget,
+}: SaveStatusProps) {
+  const isOnline = useIsOnline();
+  if (isPointMissing || hasErrorCode(saveError, 'not_found')) {
+    return (
+      <Banner
+        icon="error-outline"
+        tone="error"
+        message="This point was deleted or is no longer shared with you. Your text is kept."
+        action={{label: 'Move', onPress: onChooseTarget}}
+      />
+    );
+  }
+  if (Object.keys(errors).length > 0) {
+    const message = 'Not saved. Check the items marked in red.';
+    return <Banner icon="error-outline" tone="error" message={message} />;
+  }
+  const isBlockedOffline = hasErrorCode(saveError, 'offline');
+  if (!isOnline) {
+    const detail = isBlockedOffline
+      ? 'not saved. Your changes are kept as a draft; save when you have signal.'
+      : 'your changes are kept as a draft';
+    return <OfflineBanner detail={detail} />;
+  }
+  if (saveError && !isBlockedOffline) {
+    return <ErrorBanner error={saveError} onRetry={submitForm} />;
+  }
+  return (
+    isDraftRestored && (
+      <Banner icon="history" message="Showing your unsent draft." />
+    )
+  );
+}
+
+/** The one message about saving. It stays above the scrolled form, where Save is. */
+export function SaveStatus(props: SaveStatusProps) {
+  return (
+    <View style={styles.container}>
+      <StatusBanner {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {paddingHorizontal: spacing.lg, paddingBottom: spacing.xs},
+});

@@ -1,0 +1,73 @@
+import {useState} from 'react';
+import {NameDialog} from '../../../components/NameDialog';
+import {OverflowMenu, type MenuAction} from '../../../components/OverflowMenu';
+import {useDialogs} from '../../../hooks/useDialogs';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useDeletePoint, useUpdatePoint} from '../../../hooks/usePointMutations';
+import {showErrorToast, showToast} from '../../../services/toast';
+import type {CachedPoint} from '../../../types/point';
+import {canEditPoint, MAX_POINT_NAME_LENGTH} from '../../../utils/pointRules';
+
+export function PointMenu({point}: {point: CachedPoint}) {
+  const {confirmAction} = useDialogs();
+  const {formatCount} = useFormatters();
+  const {mutateAsync: updatePoint} = useUpdatePoint(point.id);
+  const {mutateAsync: deletePoint} = useDeletePoint(point.id);
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  function sendDeletion(): void {
+    deletePoint().then(
+      () => showToast(`Deleted “${point.name}”`),
+      error => showErrorToast(error, sendDeletion),
+    );
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: `Delete “${point.name}”?`,
+      message: `The ${point.kind}, its ${formatCount(point.fields.length, 'item')}, its posts and its history are deleted for everyone. This can't be undone.`,
+      confirmLabel: `Delete ${point.kind}`,
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      sendDeletion();
+    }
+  }
+
+  const editorActions: MenuAction[] = [
+    {
+      label: 'Rename',
+      icon: 'drive-file-rename-outline',
+      onPress: () => setIsRenaming(true),
+    },
+  ];
+  const ownerActions: MenuAction[] = [
+    {
+      label: 'Delete',
+      icon: 'delete-outline',
+      isDestructive: true,
+      onPress: confirmDeletion,
+    },
+  ];
+
+  return (
+    <>
+      <OverflowMenu
+        accessibilityLabel="More actions"
+        actions={[
+          ...(canEditPoint(point.role) ? editorActions : []),
+          ...(point.role === 'owner' ? ownerActions : []),
+        ]}
+      />
+      {isRenaming && (
+        <NameDialog
+          title={`Rename ${point.kind}`}
+          initialName={point.name}
+          maxLength={MAX_POINT_NAME_LENGTH}
+          submitName={name => updatePoint({version: point.version, name})}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </>
+  );
+}

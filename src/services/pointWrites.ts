@@ -1,0 +1,50 @@
+import type {PointDetail, PointUpdate} from '../types/api';
+import {ApiError, hasErrorCode} from './api/apiError';
+import {deletePoint, fetchPoint, updatePoint} from './api/points';
+import type {Workspace} from './workspace';
+
+/** A version conflict, with the point as it is now. */
+export class PointConflictError extends ApiError {
+  constructor(readonly currentPoint: PointDetail) {
+    super('version_conflict', `The version is ${currentPoint.version}.`, 409);
+  }
+}
+
+/** Saves `changes` and caches the result. A refusal brings the cache up to date. */
+export async function savePointChanges(
+  {api, pointCache, pointSync}: Workspace,
+  pointId: string,
+  changes: PointUpdate,
+): Promise<PointDetail> {
+  try {
+    const point = await updatePoint(api, pointId, changes);
+    await pointCache.storePoint(point);
+    return point;
+  } catch (error) {
+    if (hasErrorCode(error, 'version_conflict')) {
+      const currentPoint = await fetchPoint(api, pointId);
+      await pointCache.storePoint(currentPoint);
+      throw new PointConflictError(currentPoint);
+    }
+    if (hasErrorCode(error, 'not_found', 'forbidden')) {
+      void pointSync.syncPoints();
+    }
+    throw error;
+  }
+}
+
+export async function deleteCachedPoint(
+  {api, pointCache, drafts}: Workspace,
+  pointId: string,
+): Promise<void> {
+  try {
+    await deletePoint(api, pointId);
+  } catch (error) {
+    // not_found: an earlier attempt succeeded, and its response was lost.
+    if (!hasErrorCode(error, 'not_found')) {
+      throw error;
+    }
+  }
+  await drafts.deleteDraft(pointId);
+  await pointCache.removePoint(pointId);
+}
