@@ -1,5 +1,6 @@
 from hedgerow.accounts.router import router as accounts_router
 from hedgerow.auth.router import router as auth_router
+from hedgerow.comments.router import router as comments_router
 from hedgerow.events.router import router as events_router
 from hedgerow.friendships.router import router as friendships_router
 from hedgerow.groups.router import router as groups_router
@@ -7,6 +8,7 @@ from hedgerow.health.router import router as health_router
 from hedgerow.history.router import router as history_router
 from hedgerow.media.router import router as media_router
 from hedgerow.points.router import router as points_router
+from hedgerow.posts.router import router as posts_router
 from hedgerow.shares.router import router as shares_router
 from hedgerow.sso.router import router as sso_router
 from hedgerow.sync.router import router as sync_router
@@ -18,6 +20,8 @@ ROUTERS = [
     sync_router,
     history_router,
     media_router,
+    posts_router,
+    comments_router,
     auth_router,
     sso_router,
     users_router,

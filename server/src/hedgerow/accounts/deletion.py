@@ -11,6 +11,7 @@ from hedgerow.core.settings import Settings
 from hedgerow.friendships.service import publish_profile_change
 from hedgerow.points.models import PointRecord
 from hedgerow.points.storage import delete_points
+from hedgerow.posts.service import remove_author
 from hedgerow.sso.service import verify_reauthentication
 from hedgerow.sync.revisions import lock_owners
 from hedgerow.users.models import UserRecord
@@ -29,6 +30,7 @@ def delete_account(
     publish_profile_change(session, user_id)
     revoke_user_tokens(session, user_id)
 
+    remove_author(session, user_id, keep_posts=body.keep_posts)
     point_ids = session.scalars(select(PointRecord.id).where(PointRecord.owner_id == user_id)).all()
     delete_points(session, user_id, point_ids)
 
