@@ -46,6 +46,14 @@ export function failRequests(
   );
 }
 
+/** Runs in the page. Chromium's offline emulation does not reach navigator.onLine after a reload. */
+function overrideOnlineFlag() {
+  Object.defineProperty(navigator, 'onLine', {
+    configurable: true,
+    get: () => !sessionStorage.getItem('isOffline'),
+  });
+}
+
 /** Cuts the network. The app's own files still load, as on a phone, so `page.reload()` is an offline restart. */
 export async function goOffline(page) {
   await page.route(`${PREVIEW_URL}/**`, route => {
@@ -53,9 +61,17 @@ export async function goOffline(page) {
     const fileName = pathname === '/' ? 'index.html' : pathname;
     return route.fulfill({path: path.join(EXPORT_DIRECTORY, fileName)});
   });
+  // Chromium treats a page served from a route as public, and would keep it from the API later.
+  await page.context().grantPermissions(['local-network-access']);
+  await page.addInitScript(overrideOnlineFlag);
+  await page.evaluate(() => sessionStorage.setItem('isOffline', 'true'));
   await page.context().setOffline(true);
 }
 
 export async function goOnline(page) {
   await page.context().setOffline(false);
+  await page.evaluate(() => {
+    sessionStorage.removeItem('isOffline');
+    window.dispatchEvent(new Event('online'));
+  });
 }
