@@ -7,6 +7,7 @@ from hedgerow.core.resources import Resources
 from hedgerow.core.settings import Settings
 from hedgerow.core.tasks import Task, get_task_name
 from hedgerow.core.uploads import delete_abandoned_uploads
+from hedgerow.imports.tasks import delete_expired_imports, process_import, resume_pending_imports
 from hedgerow.mail.tasks import send_pending_mail
 from hedgerow.media.tasks import create_thumbnails, delete_expired_media, enqueue_pending_thumbnails
 from hedgerow.models import import_models
@@ -19,6 +20,9 @@ TASKS: dict[Task[...], timedelta | None] = {
     enqueue_pending_thumbnails: timedelta(minutes=5),
     delete_expired_media: timedelta(hours=1),
     delete_abandoned_uploads: timedelta(hours=1),
+    process_import: None,
+    resume_pending_imports: timedelta(seconds=15),
+    delete_expired_imports: timedelta(hours=1),
 }
 
 

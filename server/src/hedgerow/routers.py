@@ -2,10 +2,12 @@ from hedgerow.accounts.router import router as accounts_router
 from hedgerow.auth.router import router as auth_router
 from hedgerow.comments.router import router as comments_router
 from hedgerow.events.router import router as events_router
+from hedgerow.exports.router import router as exports_router
 from hedgerow.friendships.router import router as friendships_router
 from hedgerow.groups.router import router as groups_router
 from hedgerow.health.router import router as health_router
 from hedgerow.history.router import router as history_router
+from hedgerow.imports.router import router as imports_router
 from hedgerow.media.router import router as media_router
 from hedgerow.points.router import router as points_router
 from hedgerow.posts.router import router as posts_router
@@ -31,5 +33,7 @@ ROUTERS = [
     groups_router,
     shares_router,
     tracks_router,
+    imports_router,
+    exports_router,
     health_router,
 ]

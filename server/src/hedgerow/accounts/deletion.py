@@ -9,6 +9,7 @@ from hedgerow.auth.token_families import revoke_user_tokens
 from hedgerow.core.errors import ValidationFailedError
 from hedgerow.core.settings import Settings
 from hedgerow.friendships.service import publish_profile_change
+from hedgerow.imports.service import remove_user_import_files
 from hedgerow.points.models import PointRecord
 from hedgerow.points.storage import delete_points
 from hedgerow.posts.service import remove_author
@@ -30,6 +31,7 @@ def delete_account(
     publish_profile_change(session, user_id)
     revoke_user_tokens(session, user_id)
 
+    remove_user_import_files(session, user_id)
     remove_author(session, user_id, keep_posts=body.keep_posts)
     point_ids = session.scalars(select(PointRecord.id).where(PointRecord.owner_id == user_id)).all()
     delete_points(session, user_id, point_ids)

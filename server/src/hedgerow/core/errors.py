@@ -16,6 +16,7 @@ class ErrorCode(StrEnum):
     METHOD_NOT_ALLOWED = "method_not_allowed"
     VERSION_CONFLICT = "version_conflict"
     ID_CONFLICT = "id_conflict"
+    STATE_CONFLICT = "state_conflict"
     PAYLOAD_TOO_LARGE = "payload_too_large"
     RATE_LIMITED = "rate_limited"
     SERVICE_UNAVAILABLE = "service_unavailable"
@@ -100,6 +101,11 @@ class VersionConflictError(ApiError):
 class IdConflictError(ApiError):
     status_code = 409
     code = ErrorCode.ID_CONFLICT
+
+
+class StateConflictError(ApiError):
+    status_code = 409
+    code = ErrorCode.STATE_CONFLICT
 
 
 class PayloadTooLargeError(ApiError):

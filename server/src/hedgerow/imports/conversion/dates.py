@@ -1,0 +1,28 @@
+import re
+from datetime import date
+
+# A spreadsheet may add midnight to a date. Any other time of day makes the value text.
+MIDNIGHT = r"(?:[T ]0?0:00(?::00(?:\.0+)?)?Z?)?"
+YEAR_FIRST_PATTERN = re.compile(
+    rf"(?P<year>[0-9]{{4}})([-/.])(?P<month>[0-9]{{1,2}})\2(?P<day>[0-9]{{1,2}}){MIDNIGHT}"
+)
+DATE_PATTERNS = {
+    "dayFirst": re.compile(
+        rf"(?P<day>[0-9]{{1,2}})([-/.])(?P<month>[0-9]{{1,2}})\2(?P<year>[0-9]{{4}}){MIDNIGHT}"
+    ),
+    "monthFirst": re.compile(
+        rf"(?P<month>[0-9]{{1,2}})([-/])(?P<day>[0-9]{{1,2}})\2(?P<year>[0-9]{{4}}){MIDNIGHT}"
+    ),
+}
+# Parcel and lot numbers can look like dates, but rarely like dates of these years.
+PLAUSIBLE_YEARS = range(1800, 2200)
+
+
+def parse_date(text: str, date_order: str) -> date | None:
+    match = YEAR_FIRST_PATTERN.fullmatch(text) or DATE_PATTERNS[date_order].fullmatch(text)
+    if match is None or int(match["year"]) not in PLAUSIBLE_YEARS:
+        return None
+    try:
+        return date(int(match["year"]), int(match["month"]), int(match["day"]))
+    except ValueError:
+        return None
