@@ -1,9 +1,11 @@
 import {Hono} from 'hono';
 import {HttpError} from './errors';
+import {deleteReleasedMedia} from './mediaReferences';
 import {addAuthRoutes} from './routes/auth';
 import {addFriendshipRoutes} from './routes/friendships';
 import {addGroupRoutes} from './routes/groups';
 import {addHistoryRoutes} from './routes/history';
+import {addMediaRoutes} from './routes/media';
 import {addPointRoutes} from './routes/points';
 import {addShareRoutes} from './routes/shares';
 import {addSyncRoutes} from './routes/sync';
@@ -13,12 +15,17 @@ import type {State} from './state';
 
 export function createApp(state: State): Hono {
   const app = new Hono();
+  app.use(async (_context, next) => {
+    await next();
+    deleteReleasedMedia(state);
+  });
   app.get('/health', context => context.json({status: 'ok'}));
   addAuthRoutes(app, state);
   addUserRoutes(app, state);
   addFriendshipRoutes(app, state);
   addGroupRoutes(app, state);
   addHistoryRoutes(app, state);
+  addMediaRoutes(app, state);
   addPointRoutes(app, state);
   addShareRoutes(app, state);
   addSyncRoutes(app, state);

@@ -3,6 +3,7 @@ import type {PointRecord, Tombstone} from './pointStorage';
 import type {FriendshipRecord} from './routes/friendships';
 import type {GroupRecord} from './routes/groups';
 import type {ChangeRecord} from './routes/history';
+import type {MediaRecord} from './routes/media';
 import type {ShareRecord} from './routes/shares';
 import type {TrackRecord} from './routes/tracks';
 import type {UserRecord} from './routes/users';
@@ -27,6 +28,7 @@ export function createState() {
     groups: new Map<string, GroupRecord>(),
     shares: new Map<string, ShareRecord>(),
     points: new Map<string, PointRecord>(),
+    media: new Map<string, MediaRecord>(),
     tombstones: new Map<string, Tombstone>(),
     tracks: new Map<string, TrackRecord>(),
     pointChanges: [] as ChangeRecord[],

@@ -1,13 +1,19 @@
 import {StyleSheet, Text, View} from 'react-native';
+import type {FilePath} from '../services/device/types/files';
 import {avatarColors, overlayColors, radius} from '../styles/theme';
 import {getInitials, hashToIndex} from '../utils/text';
+import {LocalImage} from './media/LocalImage';
+import {MediaImage} from './media/MediaImage';
 
 interface AvatarProps {
   user: {id: string; displayName: string | null; avatarMediaId?: string | null};
+  /** A photo that is not saved yet. */
+  localPath?: FilePath;
   size?: number;
 }
 
-export function Avatar({user, size = 40}: AvatarProps) {
+/** The user's photo over their initials, which show until it has loaded. */
+export function Avatar({user, localPath, size = 40}: AvatarProps) {
   const backgroundColor =
     avatarColors[hashToIndex(user.id, avatarColors.length)];
   return (
@@ -19,6 +25,10 @@ export function Avatar({user, size = 40}: AvatarProps) {
         style={[styles.initials, {fontSize: size * 0.38}]}>
         {getInitials(user.displayName ?? '')}
       </Text>
+      {user.avatarMediaId && (
+        <MediaImage mediaId={user.avatarMediaId} size="small" fallback={null} />
+      )}
+      {localPath && <LocalImage path={localPath} />}
     </View>
   );
 }

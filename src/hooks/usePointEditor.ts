@@ -14,11 +14,14 @@ import {
   convertServerErrors,
   createFormValues,
   listEditedFields,
+  listFormAttachments,
   parseFormValues,
+  replaceFormAttachment,
   type PointFormErrors,
   type PointFormValues,
 } from '../utils/pointForm';
 import {mergePointContent, type MergeResult} from '../utils/pointMerge';
+import {useAttachmentUpload} from './useAttachmentUpload';
 import {useFormatters} from './useFormatters';
 import {useUpdatePoint} from './usePointMutations';
 import {useWorkspace} from './useWorkspace';
@@ -43,6 +46,7 @@ export function usePointEditor({
   const {drafts} = useWorkspace();
   const {decimalSeparator} = useFormatters();
   const update = useUpdatePoint(base.id);
+  const upload = useAttachmentUpload();
   const [saveError, setSaveError] = useState<unknown>(null);
   const [conflict, setConflict] = useState<EditConflict | null>(null);
   const baseValues = useMemo(
@@ -57,7 +61,7 @@ export function usePointEditor({
     initialValues: draftValues ?? baseValues,
     validateOnBlur: false,
     validate: values => parseValues(values).errors,
-    onSubmit: values => saveContent(base, parseValues(values).content),
+    onSubmit: values => uploadAndSave(values).catch(setSaveError),
   });
   const {values} = form;
   const isDirty = !areValuesEqual(values, baseValues);
@@ -84,7 +88,24 @@ export function usePointEditor({
 
   function finishEditing(): void {
     discardDraft();
+    upload.deleteLocalFiles(listFormAttachments(values));
     onSaved();
+  }
+
+  async function uploadAndSave(submitted: PointFormValues): Promise<void> {
+    setSaveError(null);
+    const uploaded = await upload.uploadAll(
+      listFormAttachments(submitted),
+      attachment =>
+        form.setValues(
+          current => replaceFormAttachment(current, attachment),
+          false,
+        ),
+    );
+    if (uploaded) {
+      const finalValues = uploaded.reduce(replaceFormAttachment, submitted);
+      await saveContent(base, parseValues(finalValues).content);
+    }
   }
 
   async function saveContent(
@@ -139,6 +160,7 @@ export function usePointEditor({
     setValues: form.setValues,
     isDirty,
     isSaving: form.isSubmitting || update.isPending,
+    upload,
     saveError,
     conflict,
     submitForm: form.submitForm,

@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {GalleryScreen} from '../screens/media/GalleryScreen';
 import {PointEditorScreen} from '../screens/point/PointEditorScreen';
 import type {AppRoutes} from '../types/navigation';
 import {FORM_OPTIONS, STACK_OPTIONS} from './screenOptions';
@@ -14,6 +15,11 @@ export function AppNavigator() {
         name="PointEditor"
         component={PointEditorScreen}
         options={FORM_OPTIONS}
+      />
+      <Stack.Screen
+        name="Gallery"
+        component={GalleryScreen}
+        options={{animation: 'fade', gestureEnabled: false}}
       />
     </Stack.Navigator>
   );

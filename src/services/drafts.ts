@@ -1,5 +1,6 @@
 import {createStore, type StoreApi} from 'zustand';
 import type {Draft} from '../types/draft';
+import {moveInput} from '../utils/pointForm';
 import type {SqlDatabase} from './device/types/storage';
 
 export interface DraftRepository {
@@ -49,7 +50,7 @@ export function redactEditDrafts(
     const {base, values, editedFieldIds} = draft;
     const fields = values.fields.filter(({id}) => editedFieldIds.includes(id));
     const inputs = Object.fromEntries(
-      fields.map(({id}) => [id, values.inputs[id] ?? '']),
+      fields.map(({id}) => [id, moveInput(values.inputs[id])]),
     );
     drafts
       .saveDraft({

@@ -12,6 +12,8 @@ import type {DeviceServices} from './device/types';
 import {openDraftRepository, redactEditDrafts} from './drafts';
 import {createFileTransfers} from './files/fileTransfers';
 import {removeUserFiles} from './files/userPaths';
+import {pruneAttachmentFiles} from './media/attachmentFiles';
+import {clearMediaCache} from './media/mediaCache';
 import {PointCache} from './sync/pointCache';
 import {PointSync} from './sync/pointSync';
 import {openTracking} from './tracking/openTracking';
@@ -52,6 +54,12 @@ export async function openWorkspace({
   pointCache.subscribeToRemovals(pointIds =>
     redactEditDrafts(drafts, pointIds),
   );
+  pointCache.subscribeToRemovals(() =>
+    clearMediaCache({userId, files}).catch(console.error),
+  );
+  await pruneAttachmentFiles(files, userId, drafts.store.getState()).catch(
+    console.error,
+  );
   pointSync.start(networkStore);
 
   return {
@@ -79,6 +87,7 @@ export async function purgeCachedData(workspace: Workspace): Promise<void> {
   await workspace.tracking.close();
   await workspace.pointCache.purge();
   await workspace.queries.purge();
+  await clearMediaCache(workspace);
   await removeUserFiles(workspace.files, 'cache', workspace.userId);
 }
 

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {GalleryParameters} from './media';
 
 export type AuthRoutes = {
   SignIn: undefined;
@@ -22,6 +23,7 @@ export type TabRoutes = {
 /** The tabs, and the screens that cover them. */
 export type AppRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Gallery: GalleryParameters;
   PointEditor: {pointId: string};
 };
 

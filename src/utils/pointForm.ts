@@ -1,6 +1,8 @@
 import type {PointField} from '../types/api';
+import type {Attachment, MediaItem} from '../types/media';
 import {parseDecimalInput} from './decimalInput';
 import type {DecimalSeparator} from './formatting';
+import {getMediaId, isAttachment, replaceAttachment} from './mediaItems';
 import {areValuesEqual, type PointContent} from './pointChanges';
 import {findFieldOfKind, MAX_POINT_NAME_LENGTH} from './pointRules';
 import {normalizeText} from './text';
@@ -10,8 +12,8 @@ const MAX_TEXT_VALUE_LENGTH = 10_000;
 
 export type FieldDefinition = Omit<PointField, 'value'>;
 
-/** What the user entered for a field: text as typed, or media ids. */
-export type FieldInput = string | string[];
+/** What the user entered for a field: text as typed, or media. */
+export type FieldInput = string | MediaItem[];
 
 export interface PointFormValues {
   name: string;
@@ -24,6 +26,11 @@ export interface PointFormErrors {
   name?: string;
   /** By field id. */
   inputs?: Record<string, string>;
+}
+
+/** An empty input is '' for every field type. */
+export function toMediaItems(input: FieldInput): MediaItem[] {
+  return Array.isArray(input) ? input : [];
 }
 
 export function createFieldInput(
@@ -54,7 +61,7 @@ function parseFieldInput(
   separator: DecimalSeparator,
 ): {value: PointField['value']} | {error: string} {
   if (Array.isArray(input)) {
-    return {value: input.length > 0 ? input : null};
+    return {value: input.length > 0 ? input.map(getMediaId) : null};
   }
   if (type === 'number') {
     return parseDecimalInput(input, separator);
@@ -117,6 +124,20 @@ export function listEditedFields(
   );
 }
 
+/** Saved media belongs to its point, so only attachments move. They join the target's media. */
+export function moveInput(
+  input: FieldInput = '',
+  targetInput: FieldInput = '',
+): FieldInput {
+  if (!Array.isArray(input) && !Array.isArray(targetInput)) {
+    return input;
+  }
+  return [
+    ...toMediaItems(targetInput),
+    ...toMediaItems(input).filter(isAttachment),
+  ];
+}
+
 /** Enters `fields` of `source` into `target`, in its items of the same label and type or in new ones. */
 export function copyFieldInputs(
   fields: FieldDefinition[],
@@ -133,7 +154,8 @@ export function copyFieldInputs(
     if (!match) {
       result.fields.push(field);
     }
-    result.inputs[(match ?? field).id] = source.inputs[field.id] ?? '';
+    const {id} = match ?? field;
+    result.inputs[id] = moveInput(source.inputs[field.id], target.inputs[id]);
   }
   return result;
 }
@@ -156,4 +178,24 @@ export function removeFormField(
   const {[fieldId]: _removed, ...inputs} = values.inputs;
   const fields = values.fields.filter(field => field.id !== fieldId);
   return {...values, fields, inputs};
+}
+
+export function listFormAttachments({
+  fields,
+  inputs,
+}: PointFormValues): Attachment[] {
+  return fields
+    .flatMap(({id}) => toMediaItems(inputs[id] ?? ''))
+    .filter(isAttachment);
+}
+
+export function replaceFormAttachment(
+  values: PointFormValues,
+  attachment: Attachment,
+): PointFormValues {
+  const entries = Object.entries(values.inputs).map(([id, input]) => [
+    id,
+    Array.isArray(input) ? replaceAttachment(input, attachment) : input,
+  ]);
+  return {...values, inputs: Object.fromEntries(entries)};
 }

@@ -9,6 +9,7 @@ import type {
 import {listVisiblePoints, requirePoint} from '../access';
 import {HttpError} from '../errors';
 import {claimId} from '../idempotency';
+import {checkFieldMedia} from '../mediaReferences';
 import {applyUpdate, buildPoint} from '../pointContent';
 import {removePoint, savePoint} from '../pointStorage';
 import type {State} from '../state';
@@ -49,6 +50,7 @@ export function addPointRoutes(app: Hono, state: State): void {
     const userId = getCallerId(state, context);
     const body = await context.req.json<PointCreate>();
     const point = buildPoint(userId, body);
+    checkFieldMedia(state, userId, body.id, body.fields);
     if (!claimId(state, state.points, userId, body)) {
       savePoint(state, point, userId);
     }
@@ -70,6 +72,7 @@ export function addPointRoutes(app: Hono, state: State): void {
       const message = `The stored version is ${point.version}.`;
       throw new HttpError(409, 'version_conflict', message);
     }
+    checkFieldMedia(state, userId, pointId, body.fields);
     savePoint(state, applyUpdate(point, body), userId);
     return context.json(getPointDetail(state, userId, pointId));
   });

@@ -1,6 +1,7 @@
 import type {Context, Hono} from 'hono';
 import type {Account, AccountUpdate, UserSummary} from '../../../src/types/api';
 import {requireFound} from '../errors';
+import {checkMediaSelection} from '../mediaReferences';
 import type {State} from '../state';
 import {getCallerId} from '../tokens';
 import {parseText} from '../validation';
@@ -48,7 +49,13 @@ export function addUserRoutes(app: Hono, state: State): void {
   app.patch('/users/me', async context => {
     const user = getCaller(state, context);
     const changes = await context.req.json<AccountUpdate>();
-    const {displayName, bio} = changes;
+    const {displayName, bio, avatarMediaId} = changes;
+    checkMediaSelection(state, user.id, {
+      errorPath: 'avatarMediaId',
+      mediaIds: avatarMediaId ? [avatarMediaId] : [],
+      allowedKinds: ['image'],
+      pointId: null,
+    });
     Object.assign(user, changes, {
       displayName:
         typeof displayName === 'string'

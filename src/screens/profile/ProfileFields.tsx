@@ -1,27 +1,51 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {object} from 'yup';
-import {Avatar} from '../../components/Avatar';
 import {TextField} from '../../components/TextField';
 import {useAccount, useUpdateAccount} from '../../hooks/useAccount';
+import {useAttachmentUpload} from '../../hooks/useAttachmentUpload';
 import {useForm} from '../../hooks/useForm';
+import type {MediaItem} from '../../types/media';
+import {getMediaId, isAttachment} from '../../utils/mediaItems';
 import {bioSchema, displayNameSchema} from '../../utils/validation';
+import {AvatarField} from './AvatarField';
 
 const validationSchema = object({
   displayName: displayNameSchema,
   bio: bioSchema,
 });
 
+interface ProfileValues {
+  displayName: string;
+  bio: string;
+  avatar: MediaItem | null;
+}
+
 export function useProfileForm(onSaved?: () => void) {
-  const {displayName, bio} = useAccount();
+  const {displayName, bio, avatarMediaId} = useAccount();
   const {mutateAsync: updateAccount} = useUpdateAccount();
-  return useForm({
-    initialValues: {displayName: displayName ?? '', bio},
+  const upload = useAttachmentUpload();
+  const form = useForm<ProfileValues>({
+    initialValues: {displayName: displayName ?? '', bio, avatar: avatarMediaId},
     validationSchema,
-    async submitValues(values) {
-      await updateAccount(values);
+    async submitValues({avatar, ...texts}) {
+      const attachments = avatar && isAttachment(avatar) ? [avatar] : [];
+      const uploaded = await upload.uploadAll(attachments, attachment =>
+        form.setFieldValue('avatar', attachment),
+      );
+      if (!uploaded) {
+        return;
+      }
+      const savedAvatar = uploaded[0] ?? avatar;
+      const mediaId = savedAvatar && getMediaId(savedAvatar);
+      // An unchanged id may be stale, when another phone has replaced the photo.
+      await updateAccount(
+        mediaId === avatarMediaId ? texts : {...texts, avatarMediaId: mediaId},
+      );
+      upload.deleteLocalFiles(uploaded);
       onSaved?.();
     },
   });
+  return {...form, upload};
 }
 
 export function ProfileFields({
@@ -29,15 +53,14 @@ export function ProfileFields({
 }: {
   form: ReturnType<typeof useProfileForm>;
 }) {
-  const account = useAccount();
   return (
     <>
-      <View style={styles.avatar}>
-        <Avatar
-          user={{...account, displayName: form.values.displayName}}
-          size={88}
-        />
-      </View>
+      <AvatarField
+        displayName={form.values.displayName}
+        avatar={form.values.avatar}
+        upload={form.upload}
+        onChange={avatar => form.setFieldValue('avatar', avatar)}
+      />
       <TextField
         label="Display name"
         autoCapitalize="words"
@@ -56,6 +79,5 @@ export function ProfileFields({
 }
 
 const styles = StyleSheet.create({
-  avatar: {alignItems: 'center'},
   bio: {minHeight: 96},
 });

@@ -17,7 +17,7 @@ import {
 import {normalizeText} from '../../../utils/text';
 import {FIELD_TYPES} from '../fields/fieldTypes';
 
-const ADDABLE_TYPES: FieldType[] = ['text', 'number', 'date'];
+const ADDABLE_TYPES = Object.keys(FIELD_TYPES) as FieldType[];
 
 interface AddItemDialogProps {
   /** The owner whose labels are suggested. */

@@ -2,9 +2,12 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {IconButton} from '../../../components/IconButton';
+import type {AttachmentUpload} from '../../../hooks/useAttachmentUpload';
 import {spacing} from '../../../styles/theme';
+import {isMediaKind} from '../../../utils/mediaRules';
 import type {FieldDefinition, FieldInput} from '../../../utils/pointForm';
 import {DateValueInput} from '../fields/DateValueInput';
+import {MediaValueInput} from '../fields/MediaValueInput';
 import {NumberValueInput} from '../fields/NumberValueInput';
 import {TextValueInput} from '../fields/TextValueInput';
 
@@ -12,20 +15,29 @@ interface FieldEditorProps {
   field: FieldDefinition;
   input: FieldInput;
   error?: string;
+  /** Given to media fields only, so that its progress renders no others. */
+  upload?: AttachmentUpload;
   onChange(fieldId: string, input: FieldInput): void;
   onDelete(field: FieldDefinition): void;
 }
 
-function ValueInput({field, input, error, onChange}: FieldEditorProps) {
-  if (Array.isArray(input)) {
-    return null;
-  }
-  const inputProps = {
+function ValueInput({field, input, error, upload, onChange}: FieldEditorProps) {
+  const commonProps = {
     label: field.label,
-    input,
     error,
-    onChange: (text: string) => onChange(field.id, text),
+    onChange: (newInput: FieldInput) => onChange(field.id, newInput),
   };
+  if (upload && isMediaKind(field.type)) {
+    return (
+      <MediaValueInput
+        {...commonProps}
+        kind={field.type}
+        input={input}
+        upload={upload}
+      />
+    );
+  }
+  const inputProps = {...commonProps, input: input as string};
   switch (field.type) {
     case 'number':
       return <NumberValueInput {...inputProps} />;

@@ -5,6 +5,7 @@ import {Button} from '../../../components/Button';
 import {TextField} from '../../../components/TextField';
 import {useDialogs} from '../../../hooks/useDialogs';
 import type {PointEditor} from '../../../hooks/usePointEditor';
+import {isMediaKind} from '../../../utils/mediaRules';
 import {
   addFormField,
   removeFormField,
@@ -71,6 +72,7 @@ export function PointFormFields({
           field={field}
           input={values.inputs[field.id] ?? ''}
           error={errors.inputs?.[field.id]}
+          upload={isMediaKind(field.type) ? editor.upload : undefined}
           onChange={changeInput}
           onDelete={deleteItem}
         />

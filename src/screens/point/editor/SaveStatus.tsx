@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Banner, ErrorBanner} from '../../../components/Banner';
+import {UploadProgress} from '../../../components/media/UploadProgress';
 import {OfflineBanner} from '../../../components/OfflineBanner';
 import type {PointEditor} from '../../../hooks/usePointEditor';
 import {useIsOnline} from '../../../hooks/useRuntime';
@@ -14,12 +15,15 @@ interface SaveStatusProps {
 }
 
 function StatusBanner({
-  editor: {saveError, errors, submitForm},
+  editor: {saveError, errors, upload, submitForm},
   isPointMissing,
   isDraftRestored,
   onChooseTarget,
 }: SaveStatusProps) {
   const isOnline = useIsOnline();
+  if (upload.progress) {
+    return <UploadProgress upload={upload} />;
+  }
   if (isPointMissing || hasErrorCode(saveError, 'not_found')) {
     return (
       <Banner

@@ -1,6 +1,8 @@
 import type {IconName} from '../../../components/Icon';
 import type {FieldType, PointField} from '../../../types/api';
+import type {MediaKind} from '../../../types/media';
 import type {Formatters} from '../../../utils/formatting';
+import {MEDIA_NOUNS} from '../../../utils/mediaRules';
 
 export const FIELD_TYPES: Record<FieldType, {label: string; icon: IconName}> = {
   text: {label: 'Text', icon: 'notes'},
@@ -11,17 +13,12 @@ export const FIELD_TYPES: Record<FieldType, {label: string; icon: IconName}> = {
   file: {label: 'Files', icon: 'attach-file'},
 };
 
-const MEDIA_NOUNS: Partial<Record<FieldType, string>> = {
-  image: 'photo',
-  video: 'video',
-};
-
 export function formatMediaCount(
   type: FieldType,
   count: number,
   formatters: Formatters,
 ): string {
-  return formatters.formatCount(count, MEDIA_NOUNS[type] ?? 'file');
+  return formatters.formatCount(count, MEDIA_NOUNS[type as MediaKind]);
 }
 
 /** Returns a field's value as one line of text for the user. */

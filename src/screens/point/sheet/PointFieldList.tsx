@@ -5,8 +5,10 @@ import {spacing} from '../../../styles/theme';
 import {createThemedStyles} from '../../../styles/themeContext';
 import type {PointField} from '../../../types/api';
 import type {CachedPoint} from '../../../types/point';
+import {isMediaKind} from '../../../utils/mediaRules';
 import {canEditPoint} from '../../../utils/pointRules';
 import {formatFieldValue} from '../fields/fieldTypes';
+import {MediaValue} from '../fields/MediaValue';
 import {TabMessage} from './TabMessage';
 
 function FieldRow({field}: {field: PointField}) {
@@ -18,12 +20,16 @@ function FieldRow({field}: {field: PointField}) {
       <AppText variant="label" color="textSecondary">
         {field.label}
       </AppText>
-      <AppText
-        selectable
-        variant={isEmpty ? 'body' : 'bodyStrong'}
-        color={isEmpty ? 'textSecondary' : 'text'}>
-        {formatFieldValue(field, formatters)}
-      </AppText>
+      {isMediaKind(field.type) && Array.isArray(field.value) ? (
+        <MediaValue kind={field.type} mediaIds={field.value} />
+      ) : (
+        <AppText
+          selectable
+          variant={isEmpty ? 'body' : 'bodyStrong'}
+          color={isEmpty ? 'textSecondary' : 'text'}>
+          {formatFieldValue(field, formatters)}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -50,6 +50,6 @@ export interface FileService {
 }
 
 export interface SharingService {
-  /** Opens the system's share sheet, which shows the last segment of `path` as the name. */
-  shareFile(path: FilePath, mime: string): Promise<void>;
+  /** Opens the system's share sheet, which shows the last segment of `path` as the name. The default `mime` follows its extension. */
+  shareFile(path: FilePath, mime?: string): Promise<void>;
 }

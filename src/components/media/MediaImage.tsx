@@ -1,0 +1,60 @@
+import {Image, type ImageProps} from 'expo-image';
+import {memo, useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useMediaSource} from '../../hooks/useMedia';
+import {useIsOnline} from '../../hooks/useRuntime';
+import type {ThumbnailSize} from '../../types/media';
+import {Icon} from '../Icon';
+
+const FADE_DURATION_MS = 150;
+
+interface MediaImageProps extends Pick<ImageProps, 'contentFit' | 'onLoad'> {
+  mediaId: string;
+  /** Omit it for the original. */
+  size?: ThumbnailSize;
+  /** Replaces the icon that marks an image that did not load. */
+  fallback?: ReactNode;
+}
+
+/** Saved media, filling its parent. It is cached, and loads again when the token or the network changes. */
+export const MediaImage = memo(function MediaImage({
+  mediaId,
+  size,
+  fallback,
+  ...imageProps
+}: MediaImageProps) {
+  const {source, renewToken} = useMediaSource(mediaId, size);
+  const isOnline = useIsOnline();
+  const [failure, setFailure] = useState<{source: object; isOnline: boolean}>();
+
+  if (failure?.source === source && failure.isOnline === isOnline) {
+    return fallback === undefined ? (
+      <View style={[StyleSheet.absoluteFill, styles.fallback]}>
+        <Icon
+          name={isOnline ? 'hide-image' : 'cloud-off'}
+          color="inputBorder"
+        />
+      </View>
+    ) : (
+      fallback
+    );
+  }
+  return (
+    <Image
+      {...imageProps}
+      source={source}
+      cachePolicy="memory-disk"
+      recyclingKey={source.cacheKey}
+      transition={FADE_DURATION_MS}
+      onError={() => {
+        setFailure({source, isOnline});
+        renewToken();
+      }}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  fallback: {alignItems: 'center', justifyContent: 'center'},
+});
