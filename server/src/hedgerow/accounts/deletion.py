@@ -10,6 +10,7 @@ from hedgerow.core.errors import ValidationFailedError
 from hedgerow.core.settings import Settings
 from hedgerow.friendships.service import publish_profile_change
 from hedgerow.imports.service import remove_user_import_files
+from hedgerow.media.references import remove_user_media
 from hedgerow.points.models import PointRecord
 from hedgerow.points.storage import delete_points
 from hedgerow.posts.service import remove_author
@@ -35,6 +36,7 @@ def delete_account(
     remove_author(session, user_id, keep_posts=body.keep_posts)
     point_ids = session.scalars(select(PointRecord.id).where(PointRecord.owner_id == user_id)).all()
     delete_points(session, user_id, point_ids)
+    remove_user_media(session, user_id)
 
     session.execute(delete(UserRecord).where(UserRecord.id == user_id))
 

@@ -16,7 +16,6 @@ from hedgerow.core.errors import ValidationFailedError
 from hedgerow.media.models import HolderType, MediaRecord, MediaReferenceRecord
 from hedgerow.media.schemas import MediaKind
 from hedgerow.media.storage import schedule_removals
-from hedgerow.points.models import PointRecord
 
 IS_REFERENCED = exists().where(MediaReferenceRecord.media_id == MediaRecord.id)
 
@@ -81,9 +80,7 @@ def remove_point_references(session: Session, point_ids: Collection[UUID]) -> No
 
 
 def remove_user_media(session: Session, user_id: UUID) -> None:
-    """Call before deleting the account. Media that other owners' points refer to stays."""
-    own_point_ids = select(PointRecord.id).where(PointRecord.owner_id == user_id)
-    _remove_references(session, MediaReferenceRecord.point_id.in_(own_point_ids))
+    """Delete the avatar and unreferenced uploads of an account that is being deleted."""
     remove_holder_references(session, HolderType.USER, [user_id])
     own_media_ids = session.scalars(select(MediaRecord.id).where(MediaRecord.owner_id == user_id))
     delete_unreferenced_media(session, own_media_ids.all())
