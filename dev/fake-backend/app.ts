@@ -1,13 +1,16 @@
 import {Hono} from 'hono';
 import {HttpError} from './errors';
 import {deleteReleasedMedia} from './mediaReferences';
+import {addAccountRoutes} from './routes/accounts';
 import {addAuthRoutes} from './routes/auth';
 import {addFriendshipRoutes} from './routes/friendships';
 import {addGroupRoutes} from './routes/groups';
 import {addHistoryRoutes} from './routes/history';
 import {addMediaRoutes} from './routes/media';
+import {addPasswordRoutes} from './routes/passwords';
 import {addPointRoutes} from './routes/points';
 import {addShareRoutes} from './routes/shares';
+import {addSsoRoutes} from './routes/sso';
 import {addSyncRoutes} from './routes/sync';
 import {addTrackRoutes} from './routes/tracks';
 import {addUserRoutes} from './routes/users';
@@ -21,7 +24,10 @@ export function createApp(state: State): Hono {
   });
   app.get('/health', context => context.json({status: 'ok'}));
   addAuthRoutes(app, state);
+  addPasswordRoutes(app, state);
+  addSsoRoutes(app, state);
   addUserRoutes(app, state);
+  addAccountRoutes(app, state);
   addFriendshipRoutes(app, state);
   addGroupRoutes(app, state);
   addHistoryRoutes(app, state);

@@ -1,5 +1,6 @@
 import {createApp} from './app';
 import {createAxiosAdapter} from './axiosAdapter';
+import {createSocketOpener} from './eventSocket';
 import {createState} from './state';
 import {Switches, type RequestHandler} from './switches';
 
@@ -12,6 +13,7 @@ export function createFakeBackend() {
   return {
     state,
     switches,
+    openSocket: createSocketOpener(state, switches),
     /** Answers the app, subject to `switches`. */
     handleRequest: (request: Request) =>
       switches.handleRequest(request, callRoute),

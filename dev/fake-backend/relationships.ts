@@ -15,6 +15,12 @@ export function findFriendship(state: State, userId: string, otherId: string) {
   );
 }
 
+export function listFriendships(state: State, userId: string) {
+  return [...state.users.keys()].flatMap(
+    otherId => findFriendship(state, userId, otherId) ?? [],
+  );
+}
+
 export function areFriends(state: State, userId: string, otherId: string) {
   return findFriendship(state, userId, otherId)?.status === 'accepted';
 }

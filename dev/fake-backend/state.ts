@@ -6,6 +6,7 @@ import type {ChangeRecord} from './routes/history';
 import type {MediaRecord} from './routes/media';
 import type {ShareRecord} from './routes/shares';
 import type {TrackRecord} from './routes/tracks';
+import type {SsoAttempt} from './routes/sso';
 import type {UserRecord} from './routes/users';
 import type {RefreshTokenRecord, TokenFamily} from './tokens';
 
@@ -17,6 +18,9 @@ export function createState() {
     /** Changing it resets every sync cursor, like a restored database. */
     epoch: 1,
     lastRevision: 0,
+    ssoProvider: null as {name: string} | null,
+    /** Keyed by one-time code. */
+    ssoAttempts: new Map<string, SsoAttempt>(),
     users: new Map<string, UserRecord>(),
     tokenFamilies: new Map<string, TokenFamily>(),
     /** Keyed by token. */

@@ -53,6 +53,8 @@ async function simulateFailure(
 export class Switches {
   latencyMs = 0;
   isOffline = false;
+  /** Keeps live events from the app, while its requests still succeed. */
+  refusesSockets = false;
   /** Each request so far, such as `PATCH /users/me`. */
   readonly requestLines: string[] = [];
   private rules: Rule[] = [];

@@ -1,3 +1,4 @@
+import {openWebSocket} from '../../src/services/device/native/socket';
 import type {DeviceServices} from '../../src/services/device/types';
 import {getApiUrl} from './apiUrl';
 import {previewFiles, previewSharing} from './files';
@@ -13,6 +14,7 @@ import {previewSqlite} from './sqlite';
 
 export const previewServices: DeviceServices = {
   httpDefaults: {baseURL: getApiUrl()},
+  openSocket: openWebSocket,
   secureStorage: previewSecureStorage,
   sqlite: previewSqlite,
   network: previewNetwork,

@@ -25,6 +25,7 @@ export function createTestDevice(backend: FakeBackend) {
   const httpDefaults = {...backend.httpDefaults, adapter};
   return {
     httpDefaults,
+    openSocket: backend.openSocket,
     network,
     location: new SimulatedLocation(),
     ...createTestMediaServices(httpDefaults),

@@ -59,7 +59,9 @@ export async function exportPreview(): Promise<void> {
 
 /** Serves the export on a free port. */
 export async function servePreview() {
-  const app = new Hono().use(serveStatic({root: EXPORT_DIRECTORY}));
+  const app = new Hono()
+    .use(serveStatic({root: EXPORT_DIRECTORY}))
+    .get('/sso', serveStatic({path: INDEX_PATH}));
   const server = serve({
     fetch: app.fetch,
     hostname: '127.0.0.1',

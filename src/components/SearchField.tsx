@@ -1,3 +1,4 @@
+import type {Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {radius, sizes, spacing, typography} from '../styles/theme';
 import {createThemedStyles, useTheme} from '../styles/themeContext';
@@ -8,6 +9,7 @@ interface SearchFieldProps extends TextInputProps {
   placeholder: string;
   value: string;
   onChangeText(text: string): void;
+  ref?: Ref<TextInput>;
 }
 
 export function SearchField(props: SearchFieldProps) {

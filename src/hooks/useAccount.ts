@@ -1,9 +1,12 @@
-import {useMutation} from '@tanstack/react-query';
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {createContext, useContext} from 'react';
-import {updateAccount} from '../services/api/users';
+import {fetchAccount, updateAccount} from '../services/api/users';
 import type {Account, AccountUpdate} from '../types/api';
+import {buildQueryKey} from './queryKeys';
 import {useRuntime} from './useRuntime';
 import {useWorkspace} from './useWorkspace';
+
+const ACCOUNT_KEY = buildQueryKey('account');
 
 export const AccountContext = createContext<Account | null>(null);
 
@@ -16,13 +19,30 @@ export function useAccount(): Account {
   return account;
 }
 
+/** Brings the stored account up to date with changes from the user's other devices. */
+export function useAccountRefresh(): void {
+  const {sessions} = useRuntime();
+  const {api, userId} = useWorkspace();
+  useQuery({
+    queryKey: ACCOUNT_KEY,
+    queryFn: async ({signal}) => {
+      const account = await fetchAccount(api, signal);
+      await sessions.updateSession(userId, {account});
+      return account;
+    },
+  });
+}
+
 export function useUpdateAccount() {
+  const queryClient = useQueryClient();
   const {sessions} = useRuntime();
   const {api, userId} = useWorkspace();
   return useMutation({
-    mutationFn: async (changes: AccountUpdate) =>
-      sessions.updateSession(userId, {
-        account: await updateAccount(api, changes),
-      }),
+    mutationFn: async (changes: AccountUpdate) => {
+      const account = await updateAccount(api, changes);
+      // A refresh in flight would bring the old values back.
+      await queryClient.cancelQueries({queryKey: ACCOUNT_KEY});
+      await sessions.updateSession(userId, {account});
+    },
   });
 }

@@ -3,7 +3,8 @@ import {useEffect, useState} from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
 import {MenuProvider} from 'react-native-popup-menu';
 import {DialogProvider} from '../components/DialogProvider';
-import {AccountContext} from '../hooks/useAccount';
+import {AccountContext, useAccountRefresh} from '../hooks/useAccount';
+import {useLiveUpdates} from '../hooks/useLiveUpdates';
 import {useRuntime} from '../hooks/useRuntime';
 import {WorkspaceContext} from '../hooks/useWorkspace';
 import {ProfileSetupScreen} from '../screens/auth/ProfileSetupScreen';
@@ -11,6 +12,12 @@ import type {Workspace} from '../services/workspace';
 import type {Account} from '../types/api';
 import {AppNavigator} from './AppNavigator';
 import {ThemedNavigationContainer} from './ThemedNavigationContainer';
+
+function ServerUpdates() {
+  useLiveUpdates();
+  useAccountRefresh();
+  return null;
+}
 
 /** Opens the account's workspace and provides it to every signed-in screen. */
 export function SignedInRoot({account}: {account: Account}) {
@@ -29,6 +36,7 @@ export function SignedInRoot({account}: {account: Account}) {
     <WorkspaceContext value={workspace}>
       <AccountContext value={account}>
         <QueryClientProvider client={workspace.queries.client}>
+          <ServerUpdates />
           <DialogProvider>
             <MenuProvider backHandler skipInstanceCheck>
               {account.displayName === null ? (

@@ -52,6 +52,11 @@ export class Runtime {
     await this.closeWorkspace(session.account.id, {isExpired: false});
   }
 
+  /** Erases the user's data, even if the deletion's token revocation has already ended the session. */
+  eraseDeletedAccount(userId: string): Promise<void> {
+    return this.closeWorkspace(userId, {isExpired: false});
+  }
+
   private async createWorkspace(userId: string): Promise<Workspace> {
     await this.pendingCleanup;
     const {device, networkStore, publicApi, sessions} = this;

@@ -5,6 +5,8 @@ import type {GalleryParameters} from './media';
 export type AuthRoutes = {
   SignIn: undefined;
   Register: undefined;
+  ForgotPassword: {email: string};
+  ResetPassword: {email: string};
 };
 
 export type MapRoutes = {
@@ -24,6 +26,18 @@ export type TabRoutes = {
 export type AppRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Gallery: GalleryParameters;
+  ProfileEditor: undefined;
+  Settings: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
+  Friends: undefined;
+  Friend: {userId: string};
+  Groups: undefined;
+  Group: {groupId: string};
+  NewMembers: {groupId: string};
+  ShareSettings: {pointId?: string} | undefined;
+  NewShare: {pointId?: string};
   PointEditor: {pointId: string};
 };
 

@@ -8,7 +8,11 @@ import {
 } from '../errors';
 import {publishEvent} from '../events';
 import {selectPage} from '../pagination';
-import {findFriendship, getParticipantIds} from '../relationships';
+import {
+  findFriendship,
+  getParticipantIds,
+  listFriendships,
+} from '../relationships';
 import type {State} from '../state';
 import {getCallerId} from '../tokens';
 import {listMemberGroups, removeMember} from './groups';
@@ -84,8 +88,7 @@ function requestFriendship(state: State, userId: string, addresseeId: string) {
 export function addFriendshipRoutes(app: Hono, state: State): void {
   app.get('/friendships', context => {
     const userId = getCallerId(state, context);
-    const items = [...state.users.keys()]
-      .flatMap(otherId => findFriendship(state, userId, otherId) ?? [])
+    const items = listFriendships(state, userId)
       .map(friendship => serializeFriendship(state, friendship, userId))
       .sort((first, second) =>
         first.user.displayName.localeCompare(second.user.displayName),

@@ -41,7 +41,7 @@ function serializeGroup(state: State, group: GroupRecord): Schemas['Group'] {
   };
 }
 
-function listVisibleGroups(state: State, userId: string): GroupRecord[] {
+export function listVisibleGroups(state: State, userId: string): GroupRecord[] {
   return [...state.groups.values()].filter(
     group => group.ownerId === userId || group.memberIds.has(userId),
   );

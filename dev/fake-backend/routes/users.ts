@@ -10,6 +10,7 @@ export interface UserRecord {
   id: string;
   email: string;
   password: string | null;
+  resetCode?: string;
   displayName: string | null;
   bio: string;
   avatarMediaId: string | null;
@@ -20,7 +21,11 @@ export function getCaller(state: State, context: Context): UserRecord {
   return requireFound(state.users.get(getCallerId(state, context)));
 }
 
-export function serializeAccount({password, ...user}: UserRecord): Account {
+export function serializeAccount({
+  password,
+  resetCode,
+  ...user
+}: UserRecord): Account {
   return {...user, hasPassword: password !== null};
 }
 

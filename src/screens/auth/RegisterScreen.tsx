@@ -4,13 +4,13 @@ import {object} from 'yup';
 import {AppText} from '../../components/AppText';
 import {ErrorBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {PasswordField} from '../../components/PasswordField';
 import {ScrollScreen} from '../../components/Screen';
 import {DetailHeader} from '../../components/ScreenHeader';
 import {useRegistration} from '../../hooks/useAuth';
 import {useForm} from '../../hooks/useForm';
 import {emailSchema, newPasswordSchema} from '../../utils/validation';
 import {EmailField} from './EmailField';
+import {NewPasswordField} from './NewPasswordField';
 
 const validationSchema = object({
   email: emailSchema,
@@ -36,12 +36,9 @@ export function RegisterScreen() {
         onSubmitEditing={() => passwordInput.current?.focus()}
         {...form.bindField('email')}
       />
-      <PasswordField
+      <NewPasswordField
         ref={passwordInput}
         label="Password"
-        hint="At least 8 characters."
-        autoComplete="new-password"
-        enterKeyHint="go"
         onSubmitEditing={form.submitForm}
         {...form.bindField('password')}
       />

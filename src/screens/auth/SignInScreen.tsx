@@ -15,6 +15,7 @@ import {spacing} from '../../styles/theme';
 import type {AuthScreenProps} from '../../types/navigation';
 import {emailSchema} from '../../utils/validation';
 import {EmailField} from './EmailField';
+import {SingleSignOnButton} from './SingleSignOnButton';
 
 const validationSchema = object({
   email: emailSchema,
@@ -60,12 +61,21 @@ export function SignInScreen({navigation}: AuthScreenProps<'SignIn'>) {
           onSubmitEditing={form.submitForm}
           {...form.bindField('password')}
         />
+        <Button
+          label="Forgot password?"
+          variant="text"
+          onPress={() =>
+            navigation.navigate('ForgotPassword', {email: form.values.email})
+          }
+          style={styles.forgotPassword}
+        />
         <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
         <Button
           label="Sign in"
           isBusy={form.isSubmitting}
           onPress={form.submitForm}
         />
+        <SingleSignOnButton />
         <View style={styles.footer}>
           <AppText color="textSecondary">New here?</AppText>
           <Button
@@ -88,6 +98,11 @@ const styles = StyleSheet.create({
   },
   brand: {marginBottom: spacing.lg},
   logo: {width: 68, height: 68, marginBottom: spacing.md},
+  forgotPassword: {
+    alignSelf: 'flex-end',
+    marginVertical: -spacing.sm,
+    marginRight: -spacing.sm,
+  },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -28,3 +28,7 @@ export function refreshTokens(api: ApiClient, refreshToken: string) {
 export function logOut(api: ApiClient, refreshToken: string) {
   return api({method: 'POST', url: '/auth/logout', data: {refreshToken}});
 }
+
+export function logOutOtherDevices(api: ApiClient) {
+  return api({method: 'POST', url: '/auth/logout-others'});
+}

@@ -9,6 +9,13 @@ const MESSAGES: Record<string, string> = {
   token_invalid: 'Sign in again to continue.',
   invalid_credentials: "That e-mail and password don't match.",
   email_taken: 'That e-mail already has an account. Sign in instead.',
+  sso_failed: "Single sign-on didn't finish. Try again.",
+  sso_email_taken:
+    'That e-mail already has an account. Sign in with its password.',
+  sso_email_missing:
+    "Your provider didn't share a verified e-mail address. Ask your administrator.",
+  sso_other_account:
+    'That was a different account. Sign in with this one to confirm.',
   forbidden: "You don't have permission to do that.",
   not_found: 'This was deleted or is no longer shared with you.',
   version_conflict: 'Changed by someone else. Open it again and retry.',

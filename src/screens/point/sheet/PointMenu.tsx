@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {NameDialog} from '../../../components/NameDialog';
 import {OverflowMenu, type MenuAction} from '../../../components/OverflowMenu';
@@ -9,6 +10,7 @@ import type {CachedPoint} from '../../../types/point';
 import {canEditPoint, MAX_POINT_NAME_LENGTH} from '../../../utils/pointRules';
 
 export function PointMenu({point}: {point: CachedPoint}) {
+  const navigation = useNavigation();
   const {confirmAction} = useDialogs();
   const {formatCount} = useFormatters();
   const {mutateAsync: updatePoint} = useUpdatePoint(point.id);
@@ -42,6 +44,11 @@ export function PointMenu({point}: {point: CachedPoint}) {
     },
   ];
   const ownerActions: MenuAction[] = [
+    {
+      label: 'Share',
+      icon: 'share',
+      onPress: () => navigation.navigate('ShareSettings', {pointId: point.id}),
+    },
     {
       label: 'Delete',
       icon: 'delete-outline',

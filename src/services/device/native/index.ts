@@ -12,10 +12,12 @@ import {nativeNetwork} from './network';
 import {nativePickers} from './pickers';
 import {nativeSecureStorage} from './secureStorage';
 import {nativeSharing} from './sharing';
+import {openWebSocket} from './socket';
 import {nativeSqlite} from './sqlite';
 
 export const nativeServices: DeviceServices = {
   httpDefaults: {baseURL: getApiUrl()},
+  openSocket: openWebSocket,
   secureStorage: nativeSecureStorage,
   sqlite: nativeSqlite,
   network: nativeNetwork,

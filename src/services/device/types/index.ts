@@ -10,12 +10,14 @@ import type {
   VideoPlayerProps,
 } from './media';
 import type {NetworkService} from './network';
+import type {OpenSocket} from './socket';
 import type {SecureStorage, SqliteService} from './storage';
 
 /** Everything that cannot run off a phone. The entry point passes it to `App`. */
 export interface DeviceServices {
   /** Address and transport of the API. */
   httpDefaults: CreateAxiosDefaults & {baseURL: string};
+  openSocket: OpenSocket;
   secureStorage: SecureStorage;
   sqlite: SqliteService;
   network: NetworkService;

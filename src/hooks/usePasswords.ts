@@ -1,0 +1,35 @@
+import {useMutation} from '@tanstack/react-query';
+import {
+  changePassword,
+  confirmPasswordReset,
+  requestPasswordReset,
+} from '../services/api/passwords';
+import type {Schemas} from '../types/api';
+import {useRuntime} from './useRuntime';
+import {useWorkspace} from './useWorkspace';
+
+export function useChangePassword() {
+  const {api} = useWorkspace();
+  return useMutation({
+    mutationFn: (passwords: Schemas['PasswordChange']) =>
+      changePassword(api, passwords),
+  });
+}
+
+export function useRequestPasswordReset() {
+  const {publicApi} = useRuntime();
+  return useMutation({
+    mutationFn: (email: string) => requestPasswordReset(publicApi, email),
+  });
+}
+
+/** Sets the new password and signs in. */
+export function useConfirmPasswordReset() {
+  const {publicApi, sessions} = useRuntime();
+  return useMutation({
+    mutationFn: async (confirmation: Schemas['PasswordResetConfirmation']) =>
+      sessions.startSession(
+        await confirmPasswordReset(publicApi, confirmation),
+      ),
+  });
+}

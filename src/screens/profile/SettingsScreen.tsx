@@ -1,0 +1,23 @@
+import {RowGroup} from '../../components/Card';
+import {ListRow} from '../../components/ListRow';
+import {ScrollScreen} from '../../components/Screen';
+import {DetailHeader} from '../../components/ScreenHeader';
+import type {AppScreenProps} from '../../types/navigation';
+import {AccountSection} from './settings/AccountSection';
+import {DisplaySection} from './settings/DisplaySection';
+
+export function SettingsScreen({navigation}: AppScreenProps<'Settings'>) {
+  return (
+    <ScrollScreen header={<DetailHeader title="Settings" />}>
+      <DisplaySection />
+      <AccountSection />
+      <RowGroup>
+        <ListRow
+          title="About Hedgerow"
+          icon="info-outline"
+          onPress={() => navigation.navigate('About')}
+        />
+      </RowGroup>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import type {QueryClient} from '@tanstack/react-query';
+import type {LiveEvent} from './eventSocket';
+import type {PointSync} from './pointSync';
+
+interface EventEffect {
+  syncsPoints: boolean;
+  /** The first elements of the query keys to fetch again. */
+  resources: string[];
+}
+
+type ChangeType = Exclude<LiveEvent['type'], 'ready'>;
+
+const EFFECTS: Record<ChangeType, EventEffect> = {
+  points_changed: {syncsPoints: true, resources: ['history', 'shares']},
+  shares_changed: {syncsPoints: true, resources: ['shares', 'groups']},
+  friendships_changed: {
+    syncsPoints: false,
+    resources: ['friendships'],
+  },
+  groups_changed: {syncsPoints: false, resources: ['groups', 'shares']},
+  posts_changed: {syncsPoints: false, resources: ['posts']},
+};
+
+/** Any event may have been missed before a connection became ready. */
+const READY_EFFECT: EventEffect = {
+  syncsPoints: true,
+  resources: [
+    'account',
+    ...new Set(Object.values(EFFECTS).flatMap(effect => effect.resources)),
+  ],
+};
+
+async function refetchResource(client: QueryClient, resource: string) {
+  const queryKey = [resource];
+  // Invalidation joins a first load in flight, which may predate the change.
+  const isLoading = client.isFetching({
+    queryKey,
+    predicate: query => query.state.data === undefined,
+  });
+  await client.invalidateQueries({queryKey});
+  if (isLoading) {
+    await client.invalidateQueries({queryKey});
+  }
+}
+
+export function applyEvent(
+  {type}: LiveEvent,
+  pointSync: PointSync,
+  queryClient: QueryClient,
+): void {
+  // A newer server may send types that this version does not know.
+  const effect: EventEffect | undefined =
+    type === 'ready' ? READY_EFFECT : EFFECTS[type];
+  if (effect?.syncsPoints) {
+    pointSync.syncPoints();
+  }
+  effect?.resources.forEach(resource => refetchResource(queryClient, resource));
+}
