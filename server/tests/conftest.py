@@ -17,6 +17,8 @@ from hedgerow.core.settings import Settings
 from hedgerow.core.tasks import get_task_name
 from hedgerow.events.publisher import get_channel_name
 from tests.factories import create_team, create_user
+from tests.mail_fixtures import run_mail_sink
+from tests.processes import find_free_port, run_api_process
 from tests.recorders import EventRecorder, TaskRecorder
 
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/hedgerow_test"
@@ -48,6 +50,8 @@ def settings(database_url, tmp_path_factory):
         bcrypt_rounds=4,
         rate_limit_multiplier=10_000,
         smtp_host="127.0.0.1",
+        smtp_port=find_free_port(),
+        smtp_security="none",
         mail_sender="hedgerow@example.com",
     )
 
@@ -58,6 +62,13 @@ def running_client(settings):
     with TestClient(app) as client:
         yield client
         delete_redis_keys(app.state.resources.redis, settings)
+
+
+@pytest.fixture(scope="session")
+def api_process_url(settings, running_client):
+    """A second API, in a process of its own, on the same database and Redis."""
+    with run_api_process(settings) as base_url:
+        yield base_url
 
 
 @pytest.fixture
@@ -92,6 +103,13 @@ def events(resources):
     """Reads the events that are published to Redis."""
     with resources.redis.pubsub() as subscription:
         yield EventRecorder(resources.redis, subscription, get_channel_name(resources.settings))
+
+
+@pytest.fixture
+def mailbox(settings):
+    """The mail that the SMTP server has received."""
+    with run_mail_sink(settings.smtp_port) as messages:
+        yield messages
 
 
 @pytest.fixture
