@@ -9,7 +9,9 @@ class ReferenceModel:
     point_owners: dict = field(default_factory=dict)  # {point: owner}
     group_owners: dict = field(default_factory=dict)  # {group: owner}
     memberships: set = field(default_factory=set)  # {(group, user)}
-    shares: dict = field(default_factory=dict)  # {(owner, user or group, point or None): (id, role)}
+    shares: dict = field(
+        default_factory=dict
+    )  # {(owner, user or group, point or None): (id, role)}
 
     def are_friends(self, user_id, other_id):
         return frozenset((user_id, other_id)) in self.friendships

@@ -60,7 +60,9 @@ class SharingMachine(RuleBasedStateMachine):
 
     def add_group(self, owner_index):
         owner = choose_item(self.users.values(), owner_index)
-        members = [user for user in self.users.values() if self.model.are_friends(owner.id, user.id)]
+        members = [
+            user for user in self.users.values() if self.model.are_friends(owner.id, user.id)
+        ]
         group_id = create_group(owner, members)["id"]
         self.model.group_owners[group_id] = owner.id
         self.model.memberships |= {(group_id, member.id) for member in members}
@@ -90,7 +92,9 @@ class SharingMachine(RuleBasedStateMachine):
     def add_shares(self, shares):
         for owner_index, grantee_index, point_index, role in shares:
             owner = choose_item(self.users.values(), owner_index)
-            own_point_ids = [key for key, value in self.model.point_owners.items() if value == owner.id]
+            own_point_ids = [
+                key for key, value in self.model.point_owners.items() if value == owner.id
+            ]
             is_single_point = own_point_ids and point_index is not None
             point_id = choose_item(own_point_ids, point_index) if is_single_point else None
             self._add_share(owner, grantee_index, point_id, role)

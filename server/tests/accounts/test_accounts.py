@@ -46,7 +46,9 @@ def test_deletion_ends_the_session_and_frees_the_email(client, user):
     read_json(delete_account(user))
 
     assert user.get("/users/me").status_code == 401
-    assert client.post("/auth/register", json={"email": user.email, "password": PASSWORD}).is_success
+    assert client.post(
+        "/auth/register", json={"email": user.email, "password": PASSWORD}
+    ).is_success
 
 
 def test_deletion_takes_points_groups_and_friendships_from_the_team(team, events):

@@ -58,7 +58,10 @@ def test_parallel_registrations_create_one_account(client):
     ("body", "expected_errors"),
     [
         ({"email": "robin"}, {"email": "Enter a valid e-mail address."}),
-        ({"email": "a@example.com\r\nBcc: b@example.com"}, {"email": "Enter a valid e-mail address."}),
+        (
+            {"email": "a@example.com\r\nBcc: b@example.com"},
+            {"email": "Enter a valid e-mail address."},
+        ),
         ({"password": "1234567"}, {"password": "Use at least 8 characters."}),
         ({"password": "x" * 129}, {"password": "Use at most 128 characters."}),
     ],

@@ -28,7 +28,9 @@ def test_oversized_body_names_the_limit(user, is_chunked):
     assert "5 MB" in response.json()["message"]
 
 
-@pytest.mark.parametrize("content", [b"", b"{", b"[]", b"\xff\xfe\xfd", pytest.param(b"[" * 100_000, id="deep")])
+@pytest.mark.parametrize(
+    "content", [b"", b"{", b"[]", b"\xff\xfe\xfd", pytest.param(b"[" * 100_000, id="deep")]
+)
 def test_malformed_body_is_422(user, content):
     response = user.post("/points", content=content, headers=JSON_HEADERS)
 

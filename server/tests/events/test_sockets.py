@@ -1,6 +1,5 @@
 import json
 from dataclasses import replace
-from datetime import timedelta
 
 import pytest
 from starlette.websockets import WebSocketDisconnect

@@ -38,7 +38,9 @@ def test_rename_reaches_members(team, events):
 def test_only_accepted_friends_can_be_added(team):
     create_friend_request(team.owner, team.stranger)
 
-    response = team.owner.put(f"/groups/{create_group(team.owner)['id']}/members/{team.stranger.id}")
+    response = team.owner.put(
+        f"/groups/{create_group(team.owner)['id']}/members/{team.stranger.id}"
+    )
 
     assert list(read_field_errors(response)) == ["userId"]
 

@@ -24,7 +24,11 @@ def test_create_returns_the_whole_point(user):
     point = create_point(user, name=" 水田 🌾 ", fields=fields)
 
     assert (point["name"], point["fields"], point["version"]) == ("水田 🌾", fields, 1)
-    assert (point["ownerId"], point["role"], point["updatedBy"]["id"]) == (user.id, "owner", user.id)
+    assert (point["ownerId"], point["role"], point["updatedBy"]["id"]) == (
+        user.id,
+        "owner",
+        user.id,
+    )
     assert read_json(user.get(f"/points/{point['id']}")) == point
 
 
@@ -68,7 +72,9 @@ def test_point_has_at_most_200_fields(user):
     point = create_point(user, fields=fields[:200])
 
     expected_errors = {"fields": "Use at most 200 items."}
-    assert read_field_errors(user.post("/points", json=build_point(fields=fields))) == expected_errors
+    assert (
+        read_field_errors(user.post("/points", json=build_point(fields=fields))) == expected_errors
+    )
     assert read_field_errors(update_point(user, point, fields=fields[200:])) == expected_errors
 
 

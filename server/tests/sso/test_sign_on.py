@@ -65,7 +65,11 @@ def test_configured_provider_is_announced(client):
 def test_first_sign_on_creates_an_account_without_password(client):
     account = read_json(sign_on(client))["user"]
 
-    assert (account["email"], account["hasPassword"], account["displayName"]) == (EMAIL, False, None)
+    assert (account["email"], account["hasPassword"], account["displayName"]) == (
+        EMAIL,
+        False,
+        None,
+    )
 
 
 def test_second_sign_on_finds_the_account_by_subject(client, monkeypatch):

@@ -1,4 +1,3 @@
-from functools import partial
 from uuid import UUID
 
 import pytest
