@@ -27,7 +27,7 @@ from hedgerow.celery_app import TASKS, send_pending_mail
 TASKS[send_pending_mail] = timedelta(seconds=1)
 from hedgerow.worker import app
 Thread(target=Service(app, scheduler_cls="celery.beat:Scheduler").start).start()
-app.worker_main(["worker", "--pool=solo", "--without-mingle", "--without-gossip", "--loglevel=INFO"])
+app.worker_main(["worker", "--pool=solo", "--without-mingle", "--loglevel=INFO"])
 """
 
 

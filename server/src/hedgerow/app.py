@@ -17,14 +17,12 @@ from hedgerow.core.resources import Resources
 from hedgerow.core.settings import Settings
 from hedgerow.events.hub import EventHub
 from hedgerow.routers import ROUTERS
-from hedgerow.sso.provider import create_provider
 
 
 def create_app(settings: Settings) -> FastAPI:
     app = build_api()
     app.state.resources = Resources(settings)
     app.state.event_hub = EventHub(settings)
-    app.state.openid_provider = create_provider(settings)
     return app
 
 

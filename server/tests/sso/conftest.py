@@ -7,7 +7,6 @@ from fastapi import FastAPI
 
 from dev.server.openid_provider import build_provider_settings, create_provider_router
 from hedgerow.core.settings import Settings
-from hedgerow.sso.provider import create_provider
 
 
 @pytest.fixture(scope="package")
@@ -25,11 +24,10 @@ def provider_url():
 
 
 @pytest.fixture
-def configure_provider(client, resources, monkeypatch):
+def configure_provider(resources, monkeypatch):
     def apply_settings(base_url):
         overrides = {key.lower(): value for key, value in build_provider_settings(base_url).items()}
         settings = Settings(**{**dict(resources.settings), **overrides})
         monkeypatch.setattr(resources, "settings", settings)
-        monkeypatch.setattr(client.app.state, "openid_provider", create_provider(settings))
 
     return apply_settings

@@ -3,15 +3,16 @@
 import logging
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 
 import httpx2
 from authlib.common.errors import AuthlibBaseError
 from authlib.integrations.starlette_client import OAuth
+from pydantic import SecretStr
 
 from hedgerow.auth.schemas import normalize_email
 from hedgerow.auth.tokens import hash_token
 from hedgerow.core.errors import ServiceUnavailableError
-from hedgerow.core.settings import Settings
 from hedgerow.sso.models import SsoAttemptRecord
 
 logger = logging.getLogger(__name__)
@@ -36,13 +37,10 @@ class Identity:
 
 
 class OpenIdProvider:
-    """Caches the provider's metadata and keys for the life of the process."""
-
-    def __init__(self, settings: Settings, issuer: str) -> None:
-        secret = settings.oidc_client_secret
+    def __init__(self, issuer: str, client_id: str, secret: SecretStr | None) -> None:
         self.client = OAuth().register(
             "provider",
-            client_id=settings.oidc_client_id,
+            client_id=client_id,
             client_secret=secret.get_secret_value() if secret else None,
             server_metadata_url=f"{issuer.rstrip('/')}/.well-known/openid-configuration",
             client_kwargs={
@@ -87,5 +85,7 @@ class OpenIdProvider:
         return Identity(hash_token(f"{claims['iss']} {claims['sub']}"), email)
 
 
-def create_provider(settings: Settings) -> OpenIdProvider | None:
-    return OpenIdProvider(settings, settings.oidc_issuer) if settings.oidc_issuer else None
+@cache
+def load_provider(issuer: str, client_id: str, secret: SecretStr | None) -> OpenIdProvider:
+    """Return the process's one client, which keeps the provider's metadata and keys."""
+    return OpenIdProvider(issuer, client_id, secret)

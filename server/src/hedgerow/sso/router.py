@@ -13,17 +13,17 @@ from hedgerow.core.dependencies import AppResources, DatabaseSession
 from hedgerow.core.errors import NotFoundError, ValidationFailedError
 from hedgerow.core.rate_limits import ClientAddress, enforce_rate_limit
 from hedgerow.sso import service
-from hedgerow.sso.provider import OpenIdProvider
+from hedgerow.sso.provider import OpenIdProvider, load_provider
 from hedgerow.sso.schemas import AuthProviders, SsoAuthorization, SsoProof, SsoProvider, SsoStart
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-async def get_provider(request: Request) -> OpenIdProvider:
-    provider: OpenIdProvider | None = request.app.state.openid_provider
-    if provider is None:
+async def get_provider(resources: AppResources) -> OpenIdProvider:
+    settings = resources.settings
+    if not settings.oidc_issuer or not settings.oidc_client_id:
         raise NotFoundError("Single sign-on is not configured.")
-    return provider
+    return load_provider(settings.oidc_issuer, settings.oidc_client_id, settings.oidc_client_secret)
 
 
 async def get_callback_url(request: Request) -> str:
