@@ -2,11 +2,15 @@ import {hasErrorCode} from '../../src/services/api/apiError';
 import type {TestServer} from '../testing/seeding';
 import {registerDemoUsers, type DemoUsers} from './accounts';
 import {loadDemo, type Demo} from './demo';
+import {seedMedia} from './seedMedia';
 import {seedPoints} from './seedPoints';
 import {seedShares} from './seedShares';
 
 /** Run in order, after the accounts and points exist. */
-const TOPIC_SEEDERS: ((demo: Demo) => Promise<void>)[] = [seedShares];
+const TOPIC_SEEDERS: ((demo: Demo) => Promise<void>)[] = [
+  seedShares,
+  seedMedia,
+];
 
 /** Creates the demo farm through the API, unless its accounts exist. */
 export async function seedDemo(server: TestServer): Promise<void> {
