@@ -8,6 +8,7 @@ import {addGroupRoutes} from './routes/groups';
 import {addHistoryRoutes} from './routes/history';
 import {addMediaRoutes} from './routes/media';
 import {addPasswordRoutes} from './routes/passwords';
+import {addPlaceRoutes} from './routes/places';
 import {addPointRoutes} from './routes/points';
 import {addShareRoutes} from './routes/shares';
 import {addSsoRoutes} from './routes/sso';
@@ -32,6 +33,7 @@ export function createApp(state: State): Hono {
   addGroupRoutes(app, state);
   addHistoryRoutes(app, state);
   addMediaRoutes(app, state);
+  addPlaceRoutes(app, state);
   addPointRoutes(app, state);
   addShareRoutes(app, state);
   addSyncRoutes(app, state);

@@ -41,6 +41,7 @@ export async function startTestServer(purpose: string) {
       DATABASE_URL: databaseUrl.href,
       REDIS_KEY_PREFIX: `${databaseUrl.pathname.slice(1)}:`,
       MEDIA_DIRECTORY: path.join(dataDirectory, 'media'),
+      PLACE_LIMIT: '500',
       BCRYPT_ROUNDS: '4',
       RATE_LIMIT_MULTIPLIER: '10000',
     },

@@ -9,14 +9,18 @@ from sqlalchemy import NullPool, create_engine, make_url
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[2] / "server" / "alembic.ini"
 
 
-def build_alembic_config(database_url: str) -> Config:
-    return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
+def build_alembic_config(database_url: str, place_limit: int | None = 0) -> Config:
+    attributes = {"database_url": database_url, "place_limit": place_limit}
+    return Config(ALEMBIC_CONFIG_PATH, attributes=attributes)
 
 
-def create_database(database_url: str) -> None:
-    """Create the database if it is missing, and migrate it."""
+def create_database(database_url: str, place_limit: int | None = 0) -> None:
+    """Create the database if it is missing, and migrate it.
+
+    The gazetteer gets its `place_limit` most populous places. None loads all, which takes seconds.
+    """
     _execute_on_server(database_url, "CREATE DATABASE IF NOT EXISTS")
-    command.upgrade(build_alembic_config(database_url), "head")
+    command.upgrade(build_alembic_config(database_url, place_limit), "head")
 
 
 def drop_database(database_url: str) -> None:

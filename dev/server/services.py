@@ -4,14 +4,15 @@ from redis import Redis, RedisError
 from sqlalchemy.exc import DBAPIError, SQLAlchemyError
 
 from dev.server.database import create_database, drop_database
+from dev.server.settings import DevelopmentSettings
 from hedgerow.core.settings import Settings
 
 
-def prepare_database(settings: Settings, should_reset: bool) -> None:
+def prepare_database(settings: DevelopmentSettings, should_reset: bool) -> None:
     try:
         if should_reset:
             drop_database(settings.database_url)
-        create_database(settings.database_url)
+        create_database(settings.database_url, settings.place_limit)
     except (SQLAlchemyError, ImportError) as error:
         cause = error.orig if isinstance(error, DBAPIError) else error
         raise SystemExit(f"Cannot use the MySQL database at DATABASE_URL: {cause}") from None

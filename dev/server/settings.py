@@ -27,4 +27,6 @@ class DevelopmentSettings(Settings):
     api_port: int = 8000
     # The address at which a phone reaches this machine, for the local provider's sign-in page.
     api_public_host: str = "127.0.0.1"
+    # Tests load only the most populous places of the gazetteer.
+    place_limit: int | None = None
     log_level: str = "WARNING"

@@ -13,6 +13,7 @@ import {ChangePasswordScreen} from '../screens/profile/ChangePasswordScreen';
 import {DeleteAccountScreen} from '../screens/profile/DeleteAccountScreen';
 import {ProfileEditorScreen} from '../screens/profile/ProfileEditorScreen';
 import {SettingsScreen} from '../screens/profile/SettingsScreen';
+import {SearchScreen} from '../screens/search/SearchScreen';
 import type {AppRoutes} from '../types/navigation';
 import {FORM_OPTIONS, STACK_OPTIONS} from './screenOptions';
 import {TabNavigator} from './TabNavigator';
@@ -23,6 +24,11 @@ export function AppNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen
+        name="Search"
+        component={SearchScreen}
+        options={{animation: 'fade'}}
+      />
       <Stack.Screen
         name="PointEditor"
         component={PointEditorScreen}

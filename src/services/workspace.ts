@@ -1,6 +1,7 @@
 import {createMapStore, openMapSettingsStore} from '../store/mapStore';
 import type {NetworkStore} from '../store/networkStore';
 import {removeUserStorageKeys} from '../store/persistedStore';
+import {openSearchScopesStore} from '../store/searchScopesStore';
 import {
   createAuthorizedClient,
   type ApiClient,
@@ -41,6 +42,7 @@ export async function openWorkspace({
   const pointCache = new PointCache(database, userId);
   const pointSync = new PointSync(api, pointCache);
   const mapSettingsStore = await openMapSettingsStore(userId);
+  const searchScopesStore = await openSearchScopesStore(userId);
   const mapStore = createMapStore(mapSettingsStore.getState().lastCamera);
   const {files, location} = device;
   const tracking = await openTracking({userId, api, database, location});
@@ -73,6 +75,7 @@ export async function openWorkspace({
     pointSync,
     mapSettingsStore,
     mapStore,
+    searchScopesStore,
     tracking,
     files,
     fileTransfers,

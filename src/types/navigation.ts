@@ -38,6 +38,7 @@ export type AppRoutes = {
   NewMembers: {groupId: string};
   ShareSettings: {pointId?: string} | undefined;
   NewShare: {pointId?: string};
+  Search: undefined;
   PointEditor: {pointId: string};
 };
 

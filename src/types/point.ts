@@ -1,7 +1,13 @@
 import type {Point, Role} from './api';
 
+/** A point's text as search compares it. `values` is parallel to the point's `fields`. */
+export interface PointSearchKeys {
+  name: string;
+  values: string[];
+}
+
 /** A point as the phone holds it, with the signed-in user's role. */
-export type CachedPoint = Point & {role: Role};
+export type CachedPoint = Point & {role: Role; searchKeys: PointSearchKeys};
 
 export type OwnerColor = 'green' | 'amber' | 'blue' | 'rose' | 'teal' | 'rust';
 

@@ -9,6 +9,7 @@ from hedgerow.health.router import router as health_router
 from hedgerow.history.router import router as history_router
 from hedgerow.imports.router import router as imports_router
 from hedgerow.media.router import router as media_router
+from hedgerow.places.router import router as places_router
 from hedgerow.points.router import router as points_router
 from hedgerow.posts.router import router as posts_router
 from hedgerow.shares.router import router as shares_router
@@ -35,5 +36,6 @@ ROUTERS = [
     tracks_router,
     imports_router,
     exports_router,
+    places_router,
     health_router,
 ]

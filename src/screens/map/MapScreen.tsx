@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {createThemedStyles} from '../../styles/themeContext';
+import {MapSearchBar} from '../search/MapSearchBar';
 import {MapBottomBar, MapTopBar} from './MapBars';
 import {MapSheets} from './MapSheets';
 import {MapToolbar} from './MapToolbar';
@@ -18,6 +19,7 @@ export function MapScreen() {
         <SearchMarker />
       </PointMap>
       <MapTopBar>
+        <MapSearchBar />
         <SyncBanner />
       </MapTopBar>
       <MapBottomBar onLayout={onBottomBarLayout}>

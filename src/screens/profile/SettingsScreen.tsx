@@ -5,11 +5,13 @@ import {DetailHeader} from '../../components/ScreenHeader';
 import type {AppScreenProps} from '../../types/navigation';
 import {AccountSection} from './settings/AccountSection';
 import {DisplaySection} from './settings/DisplaySection';
+import {SearchSection} from './settings/SearchSection';
 
 export function SettingsScreen({navigation}: AppScreenProps<'Settings'>) {
   return (
     <ScrollScreen header={<DetailHeader title="Settings" />}>
       <DisplaySection />
+      <SearchSection />
       <AccountSection />
       <RowGroup>
         <ListRow

@@ -1,12 +1,13 @@
 import type {Point, Role} from '../../types/api';
 import type {CachedPoint} from '../../types/point';
+import {buildPointSearchKeys} from '../../utils/search/pointSearch';
 import type {SyncPage} from '../api/owners';
 
 const ROLES_BY_RANK: Role[] = ['owner', 'editor', 'viewer'];
 
 /** Builds what the cache stores for a point. Every cached point passes through here once. */
 export function toCachedPoint(point: Point, role: Role): CachedPoint {
-  return {...point, role};
+  return {...point, role, searchKeys: buildPointSearchKeys(point)};
 }
 
 /** Gives each point of `page` the higher of the owner-wide role and its own. */
