@@ -6,7 +6,8 @@ VARIANTS = {
     "clean": CLEAN,
     "semicolons and decimal commas": SEMICOLONS,
     "tabs": CLEAN.replace(",", "\t"),
-    "quoted decimal commas": 'name,lat,lon,depth\nChâteau,"52,41","4,97","1,5"\nWell,"52,42","-4,98"',
+    "quoted decimal commas": 'name,lat,lon,depth\nChâteau,"52,41","4,97","1,5"\n'
+    'Well,"52,42","-4,98"',
     "BOM": CLEAN.encode("utf-8-sig"),
     "CRLF": CLEAN.replace("\n", "\r\n"),
     "UTF-16": CLEAN.encode("utf-16"),
@@ -35,6 +36,12 @@ def test_variant_gives_the_clean_result(convert, content):
 
 def test_rows_at_the_same_position_are_all_kept(convert):
     assert convert(".csv", "lat,lon\n" + "52.1,5.1\n" * 3).report.spot_count == 3
+
+
+def test_units_row_does_not_make_a_column_text(convert):
+    result = convert(".csv", CLEAN.replace("depth\n", "depth\n,deg,deg,m\n"))
+
+    assert result.get_fields() == [("depth", "number", "1.5")]
 
 
 def test_unusable_rows_are_skipped_with_their_row_number(convert):

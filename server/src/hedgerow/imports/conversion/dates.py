@@ -1,4 +1,6 @@
 import re
+import time
+from contextlib import suppress
 from datetime import date
 
 # A spreadsheet may add midnight to a date. Any other time of day makes the value text.
@@ -14,15 +16,17 @@ DATE_PATTERNS = {
         rf"(?P<month>[0-9]{{1,2}})([-/])(?P<day>[0-9]{{1,2}})\2(?P<year>[0-9]{{4}}){MIDNIGHT}"
     ),
 }
+MONTH_NAME_FORMATS = ("%d %b %Y", "%d %B %Y", "%d-%b-%Y", "%b %d, %Y", "%B %d, %Y")
 # Parcel and lot numbers can look like dates, but rarely like dates of these years.
 PLAUSIBLE_YEARS = range(1800, 2200)
 
 
 def parse_date(text: str, date_order: str) -> date | None:
     match = YEAR_FIRST_PATTERN.fullmatch(text) or DATE_PATTERNS[date_order].fullmatch(text)
-    if match is None or int(match["year"]) not in PLAUSIBLE_YEARS:
-        return None
-    try:
-        return date(int(match["year"]), int(match["month"]), int(match["day"]))
-    except ValueError:
-        return None
+    if match and int(match["year"]) in PLAUSIBLE_YEARS:
+        with suppress(ValueError):
+            return date(int(match["year"]), int(match["month"]), int(match["day"]))
+    for date_format in MONTH_NAME_FORMATS:
+        with suppress(ValueError):
+            return date(*time.strptime(text, date_format)[:3])
+    return None

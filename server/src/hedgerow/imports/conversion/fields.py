@@ -8,7 +8,7 @@ from typing import NamedTuple
 from hedgerow.imports.conversion import numbers
 from hedgerow.imports.conversion.columns import TypedColumn, format_value, infer_column
 from hedgerow.imports.reading.source import SourceFeature, SourceLayer
-from hedgerow.imports.schemas import ImportOptions, NoteKind
+from hedgerow.imports.schemas import ImportOptions, NoteKind, SkipReason
 from hedgerow.points.field_values import FieldType, FieldValue, parse_field_value
 from hedgerow.points.interchange import NAME_PROPERTY, FieldDeclaration
 from hedgerow.points.labels import LabelSet
@@ -28,10 +28,12 @@ class ImportedField(NamedTuple):
 class FieldConverter:
     def __init__(self, layer: SourceLayer, options: ImportOptions, notes: Counter[NoteKind]):
         self._notes = notes
-        values_by_key = defaultdict(list)
+        values_by_key: dict[str, list[object]] = defaultdict(list)
         for feature in layer.features:
+            # A row of units or totals has no position, and must not make a column text.
+            is_skipped = isinstance(feature.geometry, SkipReason)
             for key in _list_undeclared_keys(feature):
-                values_by_key[key].append(feature.attributes[key])
+                values_by_key[key].append(None if is_skipped else feature.attributes[key])
         labels = LabelSet(MAX_LABEL_LENGTH)
         self._labels = {
             key: labels.add_label(" ".join(key.split()) or UNNAMED_COLUMN_LABEL)
@@ -58,7 +60,7 @@ class FieldConverter:
     def _convert_inferred(self, label: str, column: TypedColumn, value: object) -> ImportedField:
         text = format_value(value)
         self._notes[NoteKind.ROUNDED] += text in column.rounded_texts
-        return ImportedField(label, label, column.type, column.values.get(text))
+        return ImportedField(label, label, column.type, column.values.get(text, text) or None)
 
     def _convert_declared(self, declaration: FieldDeclaration, value: object) -> ImportedField:
         """Keep the declared type, unless another program has put a different value there."""

@@ -50,9 +50,10 @@ class PreviewBuilder:
             converter = FieldConverter(layer, self._options, self.notes)
             rows += [(item, converter.convert_attributes(item)) for item in layer.features]
 
-        values = names.collect_values(fields for _, fields in rows)
+        usable_rows = [fields for item, fields in rows if isinstance(item.geometry, BaseGeometry)]
+        values = names.collect_values(usable_rows)
         report.columns = names.describe_columns(values)
-        report.name_column = names.suggest_name_column(values, len(rows))
+        report.name_column = names.suggest_name_column(values, len(usable_rows))
         for position, (feature, fields) in enumerate(rows, start=1):
             try:
                 for shape in extract_shapes(feature.geometry, self.notes):
