@@ -21,6 +21,10 @@ function listReferences(state: State, mediaId: string): Reference[] {
       mediaIds: point.fields.flatMap(getFieldMediaIds),
       point,
     })),
+    ...[...state.posts.values()].flatMap(({mediaIds, pointId}) => {
+      const point = state.points.get(pointId)?.point;
+      return point ? [{mediaIds, point}] : [];
+    }),
     ...[...state.users.values()].map(({avatarMediaId}) => ({
       mediaIds: avatarMediaId ? [avatarMediaId] : [],
       point: null,

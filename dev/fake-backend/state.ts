@@ -1,9 +1,11 @@
 import type {EventSubscriber} from './events';
 import type {PointRecord, Tombstone} from './pointStorage';
+import type {CommentRecord} from './routes/comments';
 import type {FriendshipRecord} from './routes/friendships';
 import type {GroupRecord} from './routes/groups';
 import type {ChangeRecord} from './routes/history';
 import type {MediaRecord} from './routes/media';
+import type {PostRecord} from './routes/posts';
 import type {ShareRecord} from './routes/shares';
 import type {TrackRecord} from './routes/tracks';
 import type {SsoAttempt} from './routes/sso';
@@ -33,6 +35,8 @@ export function createState() {
     shares: new Map<string, ShareRecord>(),
     points: new Map<string, PointRecord>(),
     media: new Map<string, MediaRecord>(),
+    posts: new Map<string, PostRecord>(),
+    comments: new Map<string, CommentRecord>(),
     tombstones: new Map<string, Tombstone>(),
     tracks: new Map<string, TrackRecord>(),
     pointChanges: [] as ChangeRecord[],

@@ -7,16 +7,16 @@ import {useWorkspace} from './useWorkspace';
 /** Applies the server's events to the point cache and the queries while mounted. */
 export function useLiveUpdates(): void {
   const {device, networkStore} = useRuntime();
-  const {authorize, pointSync, queries} = useWorkspace();
+  const workspace = useWorkspace();
   useEffect(
     () =>
       startLiveEvents({
         openSocket: device.openSocket,
         baseUrl: device.httpDefaults.baseURL,
-        authorize,
+        authorize: workspace.authorize,
         networkStore,
-        onEvent: event => applyEvent(event, pointSync, queries.client),
+        onEvent: event => applyEvent(event, workspace),
       }),
-    [device, networkStore, authorize, pointSync, queries],
+    [device, networkStore, workspace],
   );
 }

@@ -1,6 +1,7 @@
 import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
 import {fetchPointHistory} from '../services/api/history';
 import type {Point} from '../types/api';
+import {CURSOR_PAGING} from './cursorPaging';
 import {buildQueryKey} from './queryKeys';
 import {useWorkspace} from './useWorkspace';
 
@@ -8,10 +9,9 @@ import {useWorkspace} from './useWorkspace';
 export function usePointHistory({id, version}: Point) {
   const {api} = useWorkspace();
   return useInfiniteQuery({
+    ...CURSOR_PAGING,
     queryKey: buildQueryKey('history', id, version),
     queryFn: ({pageParam}) => fetchPointHistory(api, id, pageParam),
-    initialPageParam: null as string | null,
-    getNextPageParam: page => page.nextCursor,
     select: ({pages}) => pages.flatMap(page => page.items),
     placeholderData: keepPreviousData,
     gcTime: 0,

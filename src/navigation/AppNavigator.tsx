@@ -1,4 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {DraftsScreen} from '../screens/drafts/DraftsScreen';
+import {NewPostScreen} from '../screens/feed/NewPostScreen';
+import {PostDetailScreen} from '../screens/feed/PostDetailScreen';
 import {GalleryScreen} from '../screens/media/GalleryScreen';
 import {FriendScreen} from '../screens/people/FriendScreen';
 import {FriendsScreen} from '../screens/people/FriendsScreen';
@@ -67,6 +70,13 @@ export function AppNavigator() {
         component={NewShareScreen}
         options={FORM_OPTIONS}
       />
+      <Stack.Screen
+        name="NewPost"
+        component={NewPostScreen}
+        options={FORM_OPTIONS}
+      />
+      <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+      <Stack.Screen name="Drafts" component={DraftsScreen} />
     </Stack.Navigator>
   );
 }

@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components/Icon';
 import {useTheme} from '../styles/themeContext';
 import type {TabRoutes} from '../types/navigation';
+import {FeedNavigator} from './FeedNavigator';
 import {MapNavigator} from './MapNavigator';
 import {ProfileNavigator} from './ProfileNavigator';
 
@@ -47,6 +48,11 @@ export function TabNavigator() {
         name="MapTab"
         component={MapNavigator}
         options={createTabOptions('Map', 'map')}
+      />
+      <Tab.Screen
+        name="FeedTab"
+        component={FeedNavigator}
+        options={createTabOptions('Feed', 'photo-library')}
       />
       <Tab.Screen
         name="ProfileTab"

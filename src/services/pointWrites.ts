@@ -1,5 +1,5 @@
 import type {PointDetail, PointUpdate} from '../types/api';
-import {ApiError, hasErrorCode} from './api/apiError';
+import {ApiError, hasErrorCode, ignoreNotFound} from './api/apiError';
 import {deletePoint, fetchPoint, updatePoint} from './api/points';
 import type {Workspace} from './workspace';
 
@@ -37,14 +37,7 @@ export async function deleteCachedPoint(
   {api, pointCache, drafts}: Workspace,
   pointId: string,
 ): Promise<void> {
-  try {
-    await deletePoint(api, pointId);
-  } catch (error) {
-    // not_found: an earlier attempt succeeded, and its response was lost.
-    if (!hasErrorCode(error, 'not_found')) {
-      throw error;
-    }
-  }
+  await deletePoint(api, pointId).catch(ignoreNotFound);
   await drafts.deleteDraft(pointId);
   await pointCache.removePoint(pointId);
 }

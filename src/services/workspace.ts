@@ -15,6 +15,7 @@ import {createFileTransfers} from './files/fileTransfers';
 import {removeUserFiles} from './files/userPaths';
 import {pruneAttachmentFiles} from './media/attachmentFiles';
 import {clearMediaCache} from './media/mediaCache';
+import {PostCache} from './posts/postCache';
 import {PointCache} from './sync/pointCache';
 import {PointSync} from './sync/pointSync';
 import {openTracking} from './tracking/openTracking';
@@ -40,6 +41,7 @@ export async function openWorkspace({
   const queries = await openQueryCache(userId);
   const drafts = await openDraftRepository(database);
   const pointCache = new PointCache(database, userId);
+  const postCache = new PostCache(api, queries.client);
   const pointSync = new PointSync(api, pointCache);
   const mapSettingsStore = await openMapSettingsStore(userId);
   const searchScopesStore = await openSearchScopesStore(userId);
@@ -62,6 +64,10 @@ export async function openWorkspace({
   await pruneAttachmentFiles(files, userId, drafts.store.getState()).catch(
     console.error,
   );
+  pointCache.subscribeToRemovals(pointIds =>
+    postCache.removePointPosts(pointIds),
+  );
+  postCache.pruneComments();
   pointSync.start(networkStore);
 
   return {
@@ -73,6 +79,7 @@ export async function openWorkspace({
     drafts,
     pointCache,
     pointSync,
+    postCache,
     mapSettingsStore,
     mapStore,
     searchScopesStore,

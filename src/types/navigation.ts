@@ -13,14 +13,22 @@ export type MapRoutes = {
   Map: undefined;
 };
 
+export type FeedRoutes = {
+  Feed: undefined;
+};
+
 export type ProfileRoutes = {
   Profile: undefined;
 };
 
 export type TabRoutes = {
   MapTab: NavigatorScreenParams<MapRoutes> | undefined;
+  FeedTab: NavigatorScreenParams<FeedRoutes> | undefined;
   ProfileTab: NavigatorScreenParams<ProfileRoutes> | undefined;
 };
+
+/** Continues a draft, or starts a post on a point. */
+export type NewPostParams = {draftId?: string; pointId?: string};
 
 /** The tabs, and the screens that cover them. */
 export type AppRoutes = {
@@ -39,6 +47,9 @@ export type AppRoutes = {
   ShareSettings: {pointId?: string} | undefined;
   NewShare: {pointId?: string};
   Search: undefined;
+  Drafts: undefined;
+  NewPost: NewPostParams | undefined;
+  PostDetail: {postId: string};
   PointEditor: {pointId: string};
 };
 

@@ -1,9 +1,12 @@
 import {View} from 'react-native';
+import {shadows} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/themeContext';
+import {DraftsBanner} from '../drafts/DraftsBanner';
 import {MapSearchBar} from '../search/MapSearchBar';
 import {MapBottomBar, MapTopBar} from './MapBars';
 import {MapSheets} from './MapSheets';
 import {MapToolbar} from './MapToolbar';
+import {NewPostButton} from './NewPostButton';
 import {OwnersButton} from './owners/OwnersButton';
 import {PointMap} from './PointMap';
 import {SearchMarker} from './SearchMarker';
@@ -21,11 +24,13 @@ export function MapScreen() {
       <MapTopBar>
         <MapSearchBar />
         <SyncBanner />
+        <DraftsBanner style={shadows.card} />
       </MapTopBar>
       <MapBottomBar onLayout={onBottomBarLayout}>
         <EmptyMapNotice />
         <MapToolbar>
           <OwnersButton />
+          <NewPostButton />
         </MapToolbar>
       </MapBottomBar>
       <MapSheets />

@@ -1,8 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import {ActivityIndicator, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Icon} from '../../components/Icon';
 import {OfflineBanner} from '../../components/OfflineBanner';
+import {PressableSurface} from '../../components/PressableSurface';
 import {usePointCounts, usePointSyncStatus} from '../../hooks/usePoints';
 import {useIsOnline} from '../../hooks/useRuntime';
 import {getErrorMessage} from '../../services/api/errorMessages';
@@ -57,19 +59,23 @@ export function SyncBanner({offlineDetail}: SyncBannerProps) {
 /** Shown when a finished sync found no points at all. */
 export function EmptyMapNotice() {
   const styles = useStyles();
+  const navigation = useNavigation();
   const {hasSynced} = usePointSyncStatus();
   const isEmpty = Object.keys(usePointCounts()).length === 0;
   return (
     hasSynced &&
     isEmpty && (
-      <View style={styles.notice}>
+      <PressableSurface
+        onPress={() => navigation.navigate('NewPost')}
+        style={styles.notice}>
         <View style={styles.badge}>
           <Icon name="add-location-alt" color="accentText" />
         </View>
         <AppText variant="bodyStrong" style={styles.text}>
           No points yet — create one with a post
         </AppText>
-      </View>
+        <Icon name="chevron-right" color="textSecondary" />
+      </PressableSurface>
     )
   );
 }

@@ -17,6 +17,13 @@ export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** For a delete: not_found means that an earlier attempt, or someone else, has done it. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) {
+    throw error;
+  }
+}
+
 /** True when the same request may succeed later. The server may have applied it already. */
 export function isTransientError(error: unknown): boolean {
   return (

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import {QueryClient} from '@tanstack/react-query';
+import {QueryClient, type InfiniteData} from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -8,6 +8,17 @@ import {
 import {getUserStorageKey} from '../../store/persistedStore';
 
 const STALE_TIME_MS = 30_000;
+/** Keeps the stored cache far below AsyncStorage's row limit of about 2 MB on Android. */
+const MAX_PERSISTED_PAGE_COUNT = 5;
+
+function omitLatePages(data: Partial<InfiniteData<unknown>> | null) {
+  return data?.pages && data.pageParams
+    ? {
+        pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+        pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+      }
+    : data;
+}
 
 export function createQueryClient(): QueryClient {
   // networkMode 'always' makes offline calls fail at once instead of queueing.
@@ -48,6 +59,7 @@ export async function openQueryCache(userId: string): Promise<QueryCache> {
     queryClient: client,
     persister,
     dehydrateOptions: {
+      serializeData: omitLatePages,
       shouldDehydrateQuery: query =>
         query.meta?.isPersisted === true && query.state.data !== undefined,
     },

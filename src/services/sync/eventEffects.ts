@@ -1,6 +1,7 @@
 import type {QueryClient} from '@tanstack/react-query';
+import {postKeys} from '../posts/postKeys';
+import type {Workspace} from '../workspace';
 import type {LiveEvent} from './eventSocket';
-import type {PointSync} from './pointSync';
 
 interface EventEffect {
   syncsPoints: boolean;
@@ -12,7 +13,10 @@ type ChangeType = Exclude<LiveEvent['type'], 'ready'>;
 
 const EFFECTS: Record<ChangeType, EventEffect> = {
   points_changed: {syncsPoints: true, resources: ['history', 'shares']},
-  shares_changed: {syncsPoints: true, resources: ['shares', 'groups']},
+  shares_changed: {
+    syncsPoints: true,
+    resources: ['shares', 'groups', 'posts', 'postAudience'],
+  },
   friendships_changed: {
     syncsPoints: false,
     resources: ['friendships'],
@@ -44,15 +48,20 @@ async function refetchResource(client: QueryClient, resource: string) {
 }
 
 export function applyEvent(
-  {type}: LiveEvent,
-  pointSync: PointSync,
-  queryClient: QueryClient,
+  {type, postId}: LiveEvent,
+  {pointSync, postCache, queries: {client}}: Workspace,
 ): void {
+  if (postId) {
+    // One small read instead of every loaded page. Lists refetch if it fails.
+    postCache.refreshPost(postId).catch(() => refetchResource(client, 'posts'));
+    client.invalidateQueries({queryKey: postKeys.comments(postId)});
+    return;
+  }
   // A newer server may send types that this version does not know.
   const effect: EventEffect | undefined =
     type === 'ready' ? READY_EFFECT : EFFECTS[type];
   if (effect?.syncsPoints) {
     pointSync.syncPoints();
   }
-  effect?.resources.forEach(resource => refetchResource(queryClient, resource));
+  effect?.resources.forEach(resource => refetchResource(client, resource));
 }

@@ -15,14 +15,25 @@ export function PointActions({point}: {point: CachedPoint}) {
     <View style={styles.row}>
       <WrappingRow>
         {canEditPoint(point.role) ? (
-          <Button
-            label={hasDraft ? 'Edit draft' : 'Edit'}
-            icon="edit"
-            shape="pill"
-            onPress={() =>
-              navigation.navigate('PointEditor', {pointId: point.id})
-            }
-          />
+          <>
+            <Button
+              label={hasDraft ? 'Edit draft' : 'Edit'}
+              icon="edit"
+              shape="pill"
+              onPress={() =>
+                navigation.navigate('PointEditor', {pointId: point.id})
+              }
+            />
+            <Button
+              label="Post"
+              icon="add-a-photo"
+              variant="outline"
+              shape="pill"
+              onPress={() =>
+                navigation.navigate('NewPost', {pointId: point.id})
+              }
+            />
+          </>
         ) : (
           <Badge label="View only" icon="visibility" tone="accent" />
         )}

@@ -1,8 +1,9 @@
 import {useState, type ComponentType} from 'react';
-import {Divider} from '../../../components/Card';
 import {UnderlinedTabs} from '../../../components/UnderlinedTabs';
+import {usePointPosts} from '../../../hooks/usePosts';
 import type {CachedPoint} from '../../../types/point';
 import {canEditPoint} from '../../../utils/pointRules';
+import {PointPosts} from '../../feed/PointPosts';
 import {PointHistory} from '../history/PointHistory';
 import {PointFieldList} from './PointFieldList';
 
@@ -26,24 +27,26 @@ const HISTORY_TAB: PointTab = {
 
 export function PointTabs({point}: {point: CachedPoint}) {
   const [selectedValue, setSelectedValue] = useState(DETAILS_TAB.value);
+  const {totalCount} = usePointPosts(point.id);
   const tabs = [
     DETAILS_TAB,
+    {
+      value: 'posts',
+      label: totalCount ? `Posts ${totalCount}` : 'Posts',
+      Content: PointPosts,
+    },
     ...(canEditPoint(point.role) ? [HISTORY_TAB] : []),
   ];
   const {value, Content} =
     tabs.find(tab => tab.value === selectedValue) ?? DETAILS_TAB;
   return (
     <>
-      {tabs.length > 1 ? (
-        <UnderlinedTabs
-          accessibilityLabel="Sections"
-          options={tabs}
-          value={value}
-          onChange={setSelectedValue}
-        />
-      ) : (
-        <Divider />
-      )}
+      <UnderlinedTabs
+        accessibilityLabel="Sections"
+        options={tabs}
+        value={value}
+        onChange={setSelectedValue}
+      />
       <Content point={point} />
     </>
   );

@@ -1,0 +1,102 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
+import {useState} from 'react';
+import {ignoreNotFound} from '../services/api/apiError';
+import {
+  deletePost,
+  fetchFeed,
+  fetchPointPosts,
+  fetchPostAudience,
+} from '../services/api/posts';
+import {postKeys} from '../services/posts/postKeys';
+import {showErrorToast, showToast} from '../services/toast';
+import {listItems, type PostPage} from '../utils/postPages';
+import {buildQueryKey} from './queryKeys';
+import {CURSOR_PAGING} from './cursorPaging';
+import {useWorkspace} from './useWorkspace';
+
+export function useFeed() {
+  const {api} = useWorkspace();
+  const client = useQueryClient();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const query = useInfiniteQuery({
+    ...CURSOR_PAGING,
+    queryKey: postKeys.feed,
+    queryFn: ({pageParam}) => fetchFeed(api, pageParam),
+    select: ({pages}) => listItems(pages),
+    meta: {isPersisted: true},
+  });
+
+  /** Replaces all pages with a new first page. After a failure the cached pages stay. */
+  async function refreshFeed(): Promise<void> {
+    setIsRefreshing(true);
+    try {
+      await client.cancelQueries({queryKey: postKeys.feed});
+      client.setQueryData<InfiniteData<PostPage>>(postKeys.feed, {
+        pages: [await fetchFeed(api)],
+        pageParams: [null],
+      });
+    } catch (error) {
+      showErrorToast(error, refreshFeed);
+    }
+    setIsRefreshing(false);
+  }
+
+  return {query, isRefreshing, refreshFeed};
+}
+
+/** When the point's list cannot be fetched, `posts` are those of the cached feed. */
+export function usePointPosts(pointId: string) {
+  const {api, postCache} = useWorkspace();
+  const query = useInfiniteQuery({
+    ...CURSOR_PAGING,
+    queryKey: postKeys.pointPosts(pointId),
+    queryFn: ({pageParam}) => fetchPointPosts(api, pointId, pageParam),
+  });
+  const pages = query.data?.pages;
+  const posts = pages
+    ? listItems(pages)
+    : postCache.listFeedPosts().filter(post => post.pointId === pointId);
+  return {query, posts, totalCount: pages?.[0]?.totalCount};
+}
+
+/** The data is null when the post was deleted or is no longer shared. */
+export function usePost(postId: string) {
+  const {postCache} = useWorkspace();
+  return useQuery({
+    queryKey: postKeys.detail(postId),
+    queryFn: () => postCache.refreshPost(postId),
+    initialData: () => postCache.findListedPost(postId),
+    staleTime: 0,
+  });
+}
+
+export function useDeletePost() {
+  const {api, postCache} = useWorkspace();
+  return useMutation({
+    mutationFn: (postId: string) =>
+      deletePost(api, postId).catch(ignoreNotFound),
+    onSuccess(_result, postId) {
+      postCache.removePost(postId);
+      showToast('Post deleted');
+    },
+    onError: error => showErrorToast(error),
+  });
+}
+
+/** Returns the other users who would see a post on `pointId`, or on a new spot when it is null. */
+export function usePostAudience(pointId: string | null) {
+  const {api} = useWorkspace();
+  return useQuery({
+    queryKey: buildQueryKey('postAudience', pointId),
+    queryFn: () => fetchPostAudience(api, pointId),
+    select: audience => audience.users,
+    staleTime: 0,
+    meta: {isPersisted: pointId === null},
+  });
+}
