@@ -3,12 +3,14 @@ import type {TestServer} from '../testing/seeding';
 import {registerDemoUsers, type DemoUsers} from './accounts';
 import {loadDemo, type Demo} from './demo';
 import {seedMedia} from './seedMedia';
+import {seedPeople} from './seedPeople';
 import {seedPoints} from './seedPoints';
 import {seedShares} from './seedShares';
 
 /** Run in order, after the accounts and points exist. */
 const TOPIC_SEEDERS: ((demo: Demo) => Promise<void>)[] = [
   seedShares,
+  seedPeople,
   seedMedia,
 ];
 

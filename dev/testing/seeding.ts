@@ -5,9 +5,13 @@ import {
   createAuthorizedClient,
   createPublicClient,
 } from '../../src/services/api/client';
+import * as friendships from '../../src/services/api/friendships';
+import * as groups from '../../src/services/api/groups';
 import {createPoint} from '../../src/services/api/points';
+import * as shares from '../../src/services/api/shares';
 import {updateAccount} from '../../src/services/api/users';
 import type {PointCreate, Schemas} from '../../src/types/api';
+import type {ShareRole} from '../../src/types/people';
 
 /** The fake backend or a real server. Seeding uses only the public API. */
 export interface TestServer {
@@ -37,11 +41,7 @@ export async function createUser(
 export type TestUser = Awaited<ReturnType<typeof createUser>>;
 
 export function requestFriendship(requester: TestUser, addressee: TestUser) {
-  return requester.api<{id: string; status: string}>({
-    method: 'POST',
-    url: '/friendships',
-    data: {addresseeId: addressee.id},
-  });
+  return friendships.requestFriendship(requester.api, addressee.id);
 }
 
 export async function createFriendship(
@@ -49,25 +49,47 @@ export async function createFriendship(
   addressee: TestUser,
 ) {
   const {id} = await requestFriendship(requester, addressee);
-  return addressee.api<{id: string; status: string}>({
-    method: 'PATCH',
-    url: `/friendships/${id}`,
-    data: {status: 'accepted'},
-  });
+  return friendships.answerFriendRequest(addressee.api, id, 'accepted');
+}
+
+/** Registers a friend of `user`, with no share. */
+export async function createFriend(
+  server: TestServer,
+  user: TestUser,
+  displayName: string,
+) {
+  const friend = await createUser(server, displayName);
+  const friendship = await createFriendship(user, friend);
+  return {...friend, friendshipId: friendship.id};
 }
 
 /** Shares all of the owner's points, or only `pointId`, with a friend. */
 export function createShare(
   owner: TestUser,
   friend: TestUser,
-  role: 'viewer' | 'editor',
+  role: ShareRole,
   pointId?: string,
 ) {
-  return owner.api<{id: string}>({
-    method: 'POST',
-    url: '/shares',
-    data: {id: randomUUID(), granteeUserId: friend.id, role, pointId},
-  });
+  const share = {id: randomUUID(), granteeUserId: friend.id, role, pointId};
+  return shares.createShare(owner.api, share);
+}
+
+/** Creates a group of the owner's friends, with `role` on all of the owner's points. */
+export async function createGroup(
+  owner: TestUser,
+  name: string,
+  members: TestUser[] = [],
+  role?: ShareRole,
+) {
+  const group = await groups.createGroup(owner.api, {id: randomUUID(), name});
+  for (const member of members) {
+    await groups.addMember(owner.api, group.id, member.id);
+  }
+  if (role) {
+    const share = {id: randomUUID(), granteeGroupId: group.id, role};
+    await shares.createShare(owner.api, share);
+  }
+  return group;
 }
 
 /** Registers a friend of `owner` who has `role` on all of the owner's points. */
@@ -75,12 +97,11 @@ export async function createGrantee(
   server: TestServer,
   owner: TestUser,
   displayName: string,
-  role: 'viewer' | 'editor',
+  role: ShareRole,
 ) {
-  const user = await createUser(server, displayName);
-  const friendship = await createFriendship(owner, user);
+  const user = await createFriend(server, owner, displayName);
   const share = await createShare(owner, user, role);
-  return {...user, friendshipId: friendship.id, shareId: share.id};
+  return {...user, shareId: share.id};
 }
 
 /** Returns a square whose south-west corner is at `lng`, `lat`. */

@@ -18,6 +18,10 @@ jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
 );
 jest.mock('expo-crypto', () => require('./mocks/crypto'));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: path => `hedgerow://${path}`,
+}));
 jest.mock('expo-localization', () => require('./mocks/localization'));
 
 beforeEach(async () => {
