@@ -69,7 +69,9 @@ test('refreshed tokens are not used until they are stored', async () => {
   const {switches, workspace, device} = await openSignedInWorkspace();
   switches.failRequests('GET /users/me', 401);
   const requestCount = switches.countRequests('GET /users/me');
-  device.secureStorage.setLocked(true);
+  jest
+    .spyOn(device.secureStorage, 'setItem')
+    .mockRejectedValue(new Error('Keychain write failed.'));
 
   await expect(fetchAccount(workspace.api)).rejects.toThrow();
 

@@ -1,0 +1,41 @@
+import {buildRestoreChanges} from './pointHistory';
+
+const crop = {id: 'crop', label: 'Crop', type: 'text', value: 'Oats'};
+const point = {name: 'Long Meadow', fields: [crop]};
+const cropChange = {
+  kind: 'field_changed',
+  label: 'Crop',
+  fieldType: 'text',
+  oldValue: 'Wheat',
+};
+
+test('a changed value is restored into its field', () => {
+  expect(buildRestoreChanges(point, cropChange, 'new')).toEqual({
+    fields: [{...crop, value: 'Wheat'}],
+  });
+});
+
+test('a deleted field returns under a new id', () => {
+  const change = {...cropChange, kind: 'field_deleted'};
+  expect(buildRestoreChanges({...point, fields: []}, change, 'new')).toEqual({
+    fields: [{...crop, id: 'new', value: 'Wheat'}],
+  });
+});
+
+test('an earlier name is restored', () => {
+  const change = {kind: 'renamed', oldValue: 'Top Field'};
+  expect(buildRestoreChanges(point, change, 'new')).toEqual({
+    name: 'Top Field',
+  });
+});
+
+test('the current value has nothing to restore', () => {
+  expect(
+    buildRestoreChanges(point, {...cropChange, oldValue: 'Oats'}, 'new'),
+  ).toBeNull();
+});
+
+test('a media value cannot be restored', () => {
+  const change = {...cropChange, fieldType: 'image', oldValue: '2'};
+  expect(buildRestoreChanges(point, change, 'new')).toBeNull();
+});
