@@ -1,12 +1,12 @@
 import type {Context, Hono} from 'hono';
 import {
   MAX_BATCH_POINT_COUNT,
-  MAX_TRACK_NAME_LENGTH,
   type Track,
   type TrackPoint,
 } from '../../../src/services/api/tracks';
 import type {Schemas} from '../../../src/types/api';
 import {measureDistance} from '../../../src/utils/tracking/haversine';
+import {MAX_TRACK_NAME_LENGTH} from '../../../src/utils/tracking/recording';
 import {createValidationError, requireFound} from '../errors';
 import {claimId} from '../idempotency';
 import {selectPage} from '../pagination';

@@ -4,7 +4,6 @@ import type {ApiClient} from './client';
 export type Track = Schemas['Track'];
 export type TrackPoint = Schemas['TrackPoint'];
 
-export const MAX_TRACK_NAME_LENGTH = 60;
 export const MAX_BATCH_POINT_COUNT = 1000;
 
 export function createTrack(api: ApiClient, track: Schemas['TrackCreate']) {

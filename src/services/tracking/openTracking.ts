@@ -1,3 +1,4 @@
+import {createPersistedStore, getUserStorageKey} from '../../store/persistedStore';
 import type {ApiClient} from '../api/client';
 import type {LocationService} from '../device/types/location';
 import type {SqlDatabase} from '../device/types/storage';
@@ -29,6 +30,11 @@ export async function openTracking({
     localTracks,
     serverTracks,
   });
+  const settingsStore = createPersistedStore(
+    getUserStorageKey(userId, 'tracking'),
+    {hasOfferedAlwaysPermission: false},
+  );
+  await settingsStore.hydration;
   await localTracks.loadTracks();
   await serverTracks.loadTracks();
 
@@ -37,6 +43,7 @@ export async function openTracking({
     serverTracks,
     recorder,
     sync,
+    settingsStore,
 
     /** Tries to upload, and resolves to the number of tracks that are unfinished or unsent. */
     async flushTracks(): Promise<number> {

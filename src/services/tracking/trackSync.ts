@@ -63,6 +63,17 @@ export class TrackSync {
     }
   }
 
+  /** Resolves once the server holds the whole track. Rejects with the reason why it does not. */
+  async ensureUploaded(trackId: string): Promise<void> {
+    if (this.storage.localTracks.getTrack(trackId)) {
+      await this.uploadTracks();
+      const error = this.store.getState().errors[trackId];
+      if (error) {
+        throw error;
+      }
+    }
+  }
+
   /** Replaces the cached list with the server's. */
   refreshTracks(): Promise<void> {
     return this.enqueue(async () => {

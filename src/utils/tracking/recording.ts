@@ -1,6 +1,7 @@
 import type {LocationFix} from '../../types/location';
 import {createSamplerState, sampleFix, type SamplerState} from './sampler';
 
+export const MAX_TRACK_NAME_LENGTH = 60;
 /** The server's limit: 11 days of driving at one point per second. */
 export const MAX_TRACK_POINT_COUNT = 1_000_000;
 
