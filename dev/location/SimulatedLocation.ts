@@ -19,6 +19,8 @@ export class SimulatedLocation implements LocationService {
   isSwitchedOn = true;
   /** Reported to each new watch. Null simulates a phone with no signal. */
   position: LatLng | null = DEFAULT_POSITION;
+  /** The timestamp of the last emitted fix. */
+  lastFixAt = 0;
   isTaskRunning = false;
   private readonly listeners = new Set<(fix: LocationFix) => void>();
   private taskHandler: LocationTaskHandler | null = null;
@@ -52,7 +54,8 @@ export class SimulatedLocation implements LocationService {
       return;
     }
     for (const fix of fixes) {
-      this.position = fix;
+      this.position = {lat: fix.lat, lng: fix.lng};
+      this.lastFixAt = fix.timestamp;
       this.listeners.forEach(listener => listener(fix));
     }
     if (this.isTaskRunning) {

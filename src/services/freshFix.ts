@@ -7,7 +7,7 @@ export const FIX_TIMEOUT_MS = 30_000;
 const REFINEMENT_TIMEOUT_MS = 5000;
 
 /** A watch begins with the system's cached position, which may be hours old. */
-export function isFreshFix(fix: LocationFix): boolean {
+function isFreshFix(fix: LocationFix): boolean {
   return hasValidPosition(fix) && Date.now() - fix.timestamp <= FIX_TIMEOUT_MS;
 }
 
@@ -43,23 +43,27 @@ export function waitForFreshFix(
 ): Promise<LocationFix | null> {
   return new Promise(resolve => {
     let latestFix: LocationFix | null = null;
-    let timer = setTimeout(finishWait, FIX_TIMEOUT_MS);
+    const timers = [setTimeout(finishWait, FIX_TIMEOUT_MS)];
     const unsubscribe = watchFreshFixes(location, fix => {
-      if (latestFix === null) {
-        clearTimeout(timer);
-        timer = setTimeout(finishWait, REFINEMENT_TIMEOUT_MS);
-      }
       latestFix = fix;
       if (fix.accuracyM <= MAX_ACCURACY_M) {
         finishWait();
+      } else {
+        timers.push(setTimeout(finishIfFresh, REFINEMENT_TIMEOUT_MS));
       }
     });
     signal?.addEventListener('abort', finishWait);
 
+    function finishIfFresh(): void {
+      if (latestFix && isFreshFix(latestFix)) {
+        finishWait();
+      }
+    }
+
     function finishWait(): void {
-      clearTimeout(timer);
+      timers.forEach(clearTimeout);
       unsubscribe();
-      resolve(latestFix);
+      resolve(latestFix && isFreshFix(latestFix) ? latestFix : null);
     }
   });
 }

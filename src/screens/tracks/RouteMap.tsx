@@ -1,10 +1,13 @@
 import {useMemo} from 'react';
-import {StyleSheet} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {MapCanvas} from '../../components/map/MapCanvas';
+import {SpotOverlay} from '../../components/map/SpotOverlay';
 import {TrackLine} from '../../components/map/TrackLine';
 import {getPathBounds} from '../../utils/map/bounds';
 import type {Route} from '../../utils/tracking/route';
+
+/** Leaves room for the finish pin, which stands above its position. */
+const INSETS = {top: 24, bottom: 0};
 
 export function RouteMap({route}: {route: Route}) {
   const segments = useMemo(() => route.map(({vertices}) => vertices), [route]);
@@ -12,7 +15,9 @@ export function RouteMap({route}: {route: Route}) {
     () => ({bounds: getPathBounds(segments.flat())}),
     [segments],
   );
-  if (segments.length === 0) {
+  const start = segments[0]?.[0];
+  const finish = segments.at(-1)?.at(-1);
+  if (!start || !finish) {
     return (
       <EmptyState
         icon="route"
@@ -22,8 +27,10 @@ export function RouteMap({route}: {route: Route}) {
     );
   }
   return (
-    <MapCanvas target={target} style={StyleSheet.absoluteFill}>
+    <MapCanvas target={target} insets={INSETS}>
       <TrackLine segments={segments} />
+      <SpotOverlay {...start} name="Start" shape="circle" color="green" />
+      <SpotOverlay {...finish} name="Finish" shape="pin" color="rust" />
     </MapCanvas>
   );
 }
