@@ -17,6 +17,7 @@ import {DeleteAccountScreen} from '../screens/profile/DeleteAccountScreen';
 import {ProfileEditorScreen} from '../screens/profile/ProfileEditorScreen';
 import {SettingsScreen} from '../screens/profile/SettingsScreen';
 import {SearchScreen} from '../screens/search/SearchScreen';
+import {TrackDetailScreen} from '../screens/tracks/TrackDetailScreen';
 import type {AppRoutes} from '../types/navigation';
 import {FORM_OPTIONS, STACK_OPTIONS} from './screenOptions';
 import {TabNavigator} from './TabNavigator';
@@ -77,6 +78,7 @@ export function AppNavigator() {
       />
       <Stack.Screen name="PostDetail" component={PostDetailScreen} />
       <Stack.Screen name="Drafts" component={DraftsScreen} />
+      <Stack.Screen name="TrackDetail" component={TrackDetailScreen} />
     </Stack.Navigator>
   );
 }

@@ -9,6 +9,8 @@ import type {TabRoutes} from '../types/navigation';
 import {FeedNavigator} from './FeedNavigator';
 import {MapNavigator} from './MapNavigator';
 import {ProfileNavigator} from './ProfileNavigator';
+import {TabBar} from './TabBar';
+import {TracksNavigator} from './TracksNavigator';
 
 const TAB_BAR_HEIGHT = 60;
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -31,6 +33,7 @@ export function TabNavigator() {
   const {bottom} = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      tabBar={props => <TabBar {...props} />}
       screenOptions={({navigation}) => ({
         headerShown: false,
         tabBarActiveTintColor: colors.text,
@@ -53,6 +56,11 @@ export function TabNavigator() {
         name="FeedTab"
         component={FeedNavigator}
         options={createTabOptions('Feed', 'photo-library')}
+      />
+      <Tab.Screen
+        name="TracksTab"
+        component={TracksNavigator}
+        options={createTabOptions('Tracks', 'route')}
       />
       <Tab.Screen
         name="ProfileTab"

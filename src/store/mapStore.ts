@@ -26,6 +26,8 @@ export interface MapState {
   /** The middle of the uncovered map; changes on each frame of a movement. */
   center: LatLng | null;
   searchMarker: SearchResultMarker | null;
+  /** While a track is active, its panel replaces the toolbar. */
+  isRecordingPanelOpen: boolean;
 }
 
 export type MapStore = StoreApi<MapState>;
@@ -37,6 +39,7 @@ export function createMapStore(lastCamera: Camera | null): MapStore {
     viewport: null,
     center: null,
     searchMarker: null,
+    isRecordingPanelOpen: true,
   }));
 }
 

@@ -17,6 +17,10 @@ export type FeedRoutes = {
   Feed: undefined;
 };
 
+export type TracksRoutes = {
+  Tracks: undefined;
+};
+
 export type ProfileRoutes = {
   Profile: undefined;
 };
@@ -24,6 +28,7 @@ export type ProfileRoutes = {
 export type TabRoutes = {
   MapTab: NavigatorScreenParams<MapRoutes> | undefined;
   FeedTab: NavigatorScreenParams<FeedRoutes> | undefined;
+  TracksTab: NavigatorScreenParams<TracksRoutes> | undefined;
   ProfileTab: NavigatorScreenParams<ProfileRoutes> | undefined;
 };
 
@@ -51,6 +56,7 @@ export type AppRoutes = {
   NewPost: NewPostParams | undefined;
   PostDetail: {postId: string};
   PointEditor: {pointId: string};
+  TrackDetail: {trackId: string};
 };
 
 export type AuthScreenProps<Name extends keyof AuthRoutes> =

@@ -63,6 +63,13 @@ export function createFormatters({
       : formatMeasure(metres / 1000, 'km');
   }
 
+  function formatSpeed(metresPerSecond: number): string {
+    const metresPerHour = metresPerSecond * 3600;
+    return units === 'imperial'
+      ? `${formatNumber(metresPerHour / METRES_PER_MILE, 1)} mph`
+      : `${formatNumber(metresPerHour / 1000, 1)} km/h`;
+  }
+
   function formatFileSize(bytes: number): string {
     return bytes < 1_000_000
       ? `${formatNumber(Math.ceil(bytes / 1000))} kB`
@@ -97,6 +104,7 @@ export function createFormatters({
     formatNumber,
     formatArea,
     formatDistance,
+    formatSpeed,
     formatFileSize,
     formatDate,
     formatTimeAgo,

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useHasActiveTrack} from '../../hooks/useRecording';
 import {shadows} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/themeContext';
 import {DraftsBanner} from '../drafts/DraftsBanner';
@@ -11,27 +12,43 @@ import {OwnersButton} from './owners/OwnersButton';
 import {PointMap} from './PointMap';
 import {SearchMarker} from './SearchMarker';
 import {EmptyMapNotice, SyncBanner} from './SyncStatus';
+import {AccuracyPill} from './tracking/AccuracyPill';
+import {LocateButton} from './tracking/LocateButton';
+import {LocationOverlays} from './tracking/LocationOverlays';
+import {RecordingPanel} from './tracking/RecordingPanel';
+import {TrackButton} from './tracking/TrackButton';
 import {useMapLayout} from './useMapLayout';
 
 export function MapScreen() {
   const styles = useStyles();
   const {insets, onScreenLayout, onBottomBarLayout} = useMapLayout();
+  const hasActiveTrack = useHasActiveTrack();
   return (
     <View style={styles.screen} onLayout={onScreenLayout}>
       <PointMap insets={insets}>
         <SearchMarker />
+        <LocationOverlays />
       </PointMap>
       <MapTopBar>
         <MapSearchBar />
-        <SyncBanner />
+        <SyncBanner
+          offlineDetail={
+            hasActiveTrack ? 'your track is saved on this phone' : undefined
+          }
+        />
         <DraftsBanner style={shadows.card} />
       </MapTopBar>
       <MapBottomBar onLayout={onBottomBarLayout}>
-        <EmptyMapNotice />
-        <MapToolbar>
-          <OwnersButton />
-          <NewPostButton />
-        </MapToolbar>
+        <RecordingPanel>
+          <AccuracyPill />
+          <EmptyMapNotice />
+          <MapToolbar>
+            <OwnersButton />
+            <LocateButton />
+            <TrackButton />
+            <NewPostButton />
+          </MapToolbar>
+        </RecordingPanel>
       </MapBottomBar>
       <MapSheets />
     </View>

@@ -28,7 +28,12 @@ function RouteArea({track}: {track: TrackSummary}) {
   const styles = useStyles();
   const query = useTrackRoute(track);
   const skeleton = (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.fill} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={styles.fill}
+    />
   );
   const content = (
     <QueryContent query={query} skeleton={skeleton}>
@@ -84,7 +89,8 @@ function TrackFacts({track}: {track: TrackSummary}) {
             {label: 'Time', value: formatDuration(durationSec)},
             {
               label: 'Average',
-              value: durationSec > 0 ? formatSpeed(distanceM / durationSec) : '–',
+              value:
+                durationSec > 0 ? formatSpeed(distanceM / durationSec) : '–',
             },
           ]}
         />

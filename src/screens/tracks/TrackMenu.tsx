@@ -49,7 +49,11 @@ export function TrackMenu({track, onDeleted}: TrackMenuProps) {
       <OverflowMenu
         accessibilityLabel={`Options for ${track.name}`}
         actions={[
-          {label: 'Rename', icon: 'edit', onPress: () => setRenamedTrack(track)},
+          {
+            label: 'Rename',
+            icon: 'edit',
+            onPress: () => setRenamedTrack(track),
+          },
           {
             label: 'Share as GPX',
             icon: 'share',

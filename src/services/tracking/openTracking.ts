@@ -1,4 +1,7 @@
-import {createPersistedStore, getUserStorageKey} from '../../store/persistedStore';
+import {
+  createPersistedStore,
+  getUserStorageKey,
+} from '../../store/persistedStore';
 import type {ApiClient} from '../api/client';
 import type {LocationService} from '../device/types/location';
 import type {SqlDatabase} from '../device/types/storage';

@@ -54,7 +54,10 @@ export function DirectionButton({geometry}: {geometry: PointGeometry}) {
     const fix = await requestFix();
     if (fix) {
       moveCamera({
-        bounds: mergeBounds([getPathBounds([fix]), getGeometryBounds(geometry)]),
+        bounds: mergeBounds([
+          getPathBounds([fix]),
+          getGeometryBounds(geometry),
+        ]),
       });
     }
   }

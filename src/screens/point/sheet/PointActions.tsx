@@ -6,6 +6,7 @@ import {WrappingRow} from '../../../components/Chip';
 import {useHasDraft} from '../../../hooks/useDrafts';
 import type {CachedPoint} from '../../../types/point';
 import {canEditPoint} from '../../../utils/pointRules';
+import {DirectionButton} from './DirectionButton';
 import {PointMenu} from './PointMenu';
 
 export function PointActions({point}: {point: CachedPoint}) {
@@ -37,6 +38,7 @@ export function PointActions({point}: {point: CachedPoint}) {
         ) : (
           <Badge label="View only" icon="visibility" tone="accent" />
         )}
+        <DirectionButton geometry={point.geometry} />
       </WrappingRow>
       <PointMenu point={point} />
     </View>
