@@ -5,6 +5,7 @@ import {loadDemo, type Demo} from './demo';
 import {seedMedia} from './seedMedia';
 import {seedPeople} from './seedPeople';
 import {seedPoints} from './seedPoints';
+import {seedPosts} from './seedPosts';
 import {seedShares} from './seedShares';
 
 /** Run in order, after the accounts and points exist. */
@@ -12,6 +13,7 @@ const TOPIC_SEEDERS: ((demo: Demo) => Promise<void>)[] = [
   seedShares,
   seedPeople,
   seedMedia,
+  seedPosts,
 ];
 
 /** Creates the demo farm through the API, unless its accounts exist. */
