@@ -5,6 +5,7 @@ import type {FriendshipRecord} from './routes/friendships';
 import type {GroupRecord} from './routes/groups';
 import type {ChangeRecord} from './routes/history';
 import type {MediaRecord} from './routes/media';
+import type {ImportRecord} from './routes/imports';
 import type {PostRecord} from './routes/posts';
 import type {ShareRecord} from './routes/shares';
 import type {TrackRecord} from './routes/tracks';
@@ -35,6 +36,7 @@ export function createState() {
     shares: new Map<string, ShareRecord>(),
     points: new Map<string, PointRecord>(),
     media: new Map<string, MediaRecord>(),
+    imports: new Map<string, ImportRecord>(),
     posts: new Map<string, PostRecord>(),
     comments: new Map<string, CommentRecord>(),
     tombstones: new Map<string, Tombstone>(),

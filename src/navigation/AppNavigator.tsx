@@ -18,6 +18,8 @@ import {ProfileEditorScreen} from '../screens/profile/ProfileEditorScreen';
 import {SettingsScreen} from '../screens/profile/SettingsScreen';
 import {SearchScreen} from '../screens/search/SearchScreen';
 import {TrackDetailScreen} from '../screens/tracks/TrackDetailScreen';
+import {ImportExportScreen} from '../screens/transfer/ImportExportScreen';
+import {ImportScreen} from '../screens/transfer/ImportScreen';
 import type {AppRoutes} from '../types/navigation';
 import {FORM_OPTIONS, STACK_OPTIONS} from './screenOptions';
 import {TabNavigator} from './TabNavigator';
@@ -48,6 +50,8 @@ export function AppNavigator() {
         component={ProfileEditorScreen}
         options={FORM_OPTIONS}
       />
+      <Stack.Screen name="ImportExport" component={ImportExportScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen
         name="ChangePassword"

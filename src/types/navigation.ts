@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {ImportFile} from './import';
 import type {GalleryParameters} from './media';
 
 export type AuthRoutes = {
@@ -40,6 +41,9 @@ export type AppRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Gallery: GalleryParameters;
   ProfileEditor: undefined;
+  ImportExport: undefined;
+  /** `file` is present until it is uploaded. */
+  Import: {importId: string; file?: ImportFile};
   Settings: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;

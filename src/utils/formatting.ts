@@ -5,7 +5,7 @@ export type UnitSystem = 'metric' | 'imperial';
 export type DecimalSeparator = '.' | ',';
 type Timestamp = string | number | Date;
 
-const SQUARE_METRES_PER_HECTARE = 10_000;
+export const SQUARE_METRES_PER_HECTARE = 10_000;
 const SQUARE_METRES_PER_ACRE = 4046.8564224;
 const METRES_PER_FOOT = 0.3048;
 const METRES_PER_MILE = 1609.344;

@@ -80,6 +80,11 @@ export function ProfileScreen() {
       </RowGroup>
       <RowGroup>
         <ListRow
+          title="Import and export"
+          icon="import-export"
+          onPress={() => navigation.navigate('ImportExport')}
+        />
+        <ListRow
           title="Settings"
           icon="settings"
           onPress={() => navigation.navigate('Settings')}

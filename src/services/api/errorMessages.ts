@@ -19,6 +19,7 @@ const MESSAGES: Record<string, string> = {
   forbidden: "You don't have permission to do that.",
   not_found: 'This was deleted or is no longer shared with you.',
   version_conflict: 'Changed by someone else. Open it again and retry.',
+  state_conflict: 'This has changed since you opened it. Check it again.',
   validation_failed: "Something you entered isn't valid. Check it and retry.",
   file_rejected: "A file can't be sent. Remove or replace the marked one.",
   payload_too_large: 'This is too large to send.',

@@ -1,0 +1,21 @@
+import {Card} from '../../components/Card';
+import {StatRow} from '../../components/StatRow';
+import {useFormatters} from '../../hooks/useFormatters';
+import type {ImportDetail} from '../../types/import';
+import {SQUARE_METRES_PER_HECTARE} from '../../utils/formatting';
+
+export function ImportTotals({detail}: {detail: ImportDetail}) {
+  const {formatArea, formatNumber} = useFormatters();
+  const totalAreaM2 = detail.totalAreaHa * SQUARE_METRES_PER_HECTARE;
+  return (
+    <Card>
+      <StatRow
+        stats={[
+          {label: 'Areas', value: formatNumber(detail.areaCount)},
+          {label: 'Total size', value: formatArea(totalAreaM2)},
+          {label: 'Spots', value: formatNumber(detail.spotCount)},
+        ]}
+      />
+    </Card>
+  );
+}
