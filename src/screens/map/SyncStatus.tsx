@@ -1,11 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import {ActivityIndicator, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
-import {Icon} from '../../components/Icon';
 import {OfflineBanner} from '../../components/OfflineBanner';
-import {PressableSurface} from '../../components/PressableSurface';
-import {usePointCounts, usePointSyncStatus} from '../../hooks/usePoints';
+import {usePointSyncStatus} from '../../hooks/usePoints';
 import {useIsOnline} from '../../hooks/useRuntime';
 import {getErrorMessage} from '../../services/api/errorMessages';
 import {radius, shadows, spacing} from '../../styles/theme';
@@ -47,7 +44,7 @@ export function SyncBanner({offlineDetail}: SyncBannerProps) {
       accessible
       role="progressbar"
       aria-label="Loading your map"
-      style={[styles.notice, styles.pill]}>
+      style={styles.pill}>
       <ActivityIndicator aria-hidden color={colors.primary} />
       <AppText variant="labelStrong" style={styles.text}>
         Loading your map…
@@ -56,46 +53,17 @@ export function SyncBanner({offlineDetail}: SyncBannerProps) {
   );
 }
 
-/** Shown when a finished sync found no points at all. */
-export function EmptyMapNotice() {
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const {hasSynced} = usePointSyncStatus();
-  const isEmpty = Object.keys(usePointCounts()).length === 0;
-  return (
-    hasSynced &&
-    isEmpty && (
-      <PressableSurface
-        onPress={() => navigation.navigate('NewPost')}
-        style={styles.notice}>
-        <View style={styles.badge}>
-          <Icon name="add-location-alt" color="accentText" />
-        </View>
-        <AppText variant="bodyStrong" style={styles.text}>
-          No points yet — create one with a post
-        </AppText>
-        <Icon name="chevron-right" color="textSecondary" />
-      </PressableSurface>
-    )
-  );
-}
-
 const useStyles = createThemedStyles(colors => ({
-  notice: {
+  pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    alignSelf: 'center',
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radius.sheet - 2,
+    borderRadius: radius.pill,
     backgroundColor: colors.surface,
     ...shadows.floating,
-  },
-  pill: {alignSelf: 'center', gap: spacing.sm, borderRadius: radius.pill},
-  badge: {
-    padding: 10,
-    borderRadius: radius.pill,
-    backgroundColor: colors.accentSurface,
   },
   text: {flexShrink: 1},
 }));
