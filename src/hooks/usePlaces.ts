@@ -5,7 +5,6 @@ import {useDelayedValue} from './useDelayedValue';
 import {useWorkspace} from './useWorkspace';
 
 const TYPING_DELAY_MS = 200;
-const CACHE_TIME_MS = 5 * 60_000;
 
 /** Each text has its own query key, so a late response never replaces a later text's results. */
 export function usePlaceSearch(text: string) {
@@ -16,7 +15,6 @@ export function usePlaceSearch(text: string) {
     queryFn: ({signal}) => searchPlaces(api, delayedText, signal),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
-    gcTime: CACHE_TIME_MS,
   });
   // An earlier text's places stay while the next load, but its "No places found" does not.
   const isOutdated = isPlaceholderData || delayedText !== text;

@@ -4,8 +4,8 @@ const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 /** Captures the sign, degrees, minutes, seconds and hemisphere. */
 const ANGLE = String.raw`([-+−]?)(${NUMBER})(?:\s*°(?:\s*(${NUMBER})['′’](?:\s*(${NUMBER})["″”])?)?)?\s*([NSEW]?)`;
 const PAIR = new RegExp(String.raw`^\(?${ANGLE}(?:\s*[,;]\s*|\s+)${ANGLE}\)?$`);
-/** "12,5" is a decimal number and "12 5" may be part of a name. */
-const AMBIGUOUS_PAIR = /^-?\d+[, ]\d+$/;
+/** "12,5" is a decimal number, "1,2,3" has two readings, and "12 5" may be part of a name. */
+const AMBIGUOUS_PAIR = /^[-\d,]+$|^\d+ \d+$/;
 const GROUPS_PER_ANGLE = 5;
 
 function parseAngle(groups: (string | undefined)[]) {

@@ -1,0 +1,120 @@
+import {toCachedPoint} from '../../services/sync/cachedPoint';
+import {createFormatters} from '../formatting';
+import {
+  createDateKeyCache,
+  searchPoints,
+  sortPointsByName,
+} from './pointSearch';
+
+const {formatCalendarDate} = createFormatters({
+  locale: 'en-GB',
+  decimalSeparator: '.',
+  units: 'metric',
+});
+
+function buildPoint(name, fields = [], role = 'owner') {
+  return toCachedPoint({name, fields}, role);
+}
+
+function findNames(points, text, scopes = {}) {
+  const matches = searchPoints(sortPointsByName(points), {
+    text,
+    textScope: 'both',
+    ownerScope: 'all',
+    getDateKey: createDateKeyCache(formatCalendarDate),
+    ...scopes,
+  });
+  return matches.map(match => match.point.name);
+}
+
+const WHEAT = {type: 'text', value: 'Winter wheat'};
+
+test('without text, lists every point by name, with numbers by value', () => {
+  const points = ['Plot 10', 'Étang', 'plot 2', 'Ford'].map(name =>
+    buildPoint(name),
+  );
+
+  expect(findNames(points, ' ')).toEqual([
+    'Étang',
+    'Ford',
+    'plot 2',
+    'Plot 10',
+  ]);
+});
+
+test.each([
+  ['chateau', 'Château'],
+  [' LODZ ', 'Łódź'],
+  ['%', '5% slope'],
+  ['_', 'north_strip'],
+  ["n's", 'Parson’s Piece'],
+])('%j finds only %j', (text, expected) => {
+  const names = [
+    'Château',
+    'Łódź',
+    '5% slope',
+    'north_strip',
+    'Parson’s Piece',
+  ];
+
+  expect(
+    findNames(
+      names.map(name => buildPoint(name)),
+      text,
+    ),
+  ).toEqual([expected]);
+});
+
+test.each([
+  ['both', ['Wheat Close', 'Buckwheat', 'Acre']],
+  ['name', ['Wheat Close', 'Buckwheat']],
+  ['values', ['Acre', 'Buckwheat']],
+])(
+  'textScope=%s ranks prefixes, then names, then values',
+  (textScope, expected) => {
+    const points = [
+      buildPoint('Acre', [WHEAT]),
+      buildPoint('Buckwheat', [WHEAT]),
+      buildPoint('Wheat Close'),
+    ];
+
+    expect(findNames(points, 'wheat', {textScope})).toEqual(expected);
+  },
+);
+
+test.each([
+  ['mine', ['Owned']],
+  ['shared', ['Edited', 'Viewed']],
+  ['all', ['Edited', 'Owned', 'Viewed']],
+])('ownerScope=%s lists %j', (ownerScope, expected) => {
+  const points = [
+    buildPoint('Owned', [], 'owner'),
+    buildPoint('Edited', [], 'editor'),
+    buildPoint('Viewed', [], 'viewer'),
+  ];
+
+  expect(findNames(points, '', {ownerScope})).toEqual(expected);
+});
+
+test.each([
+  ['12.5', 'number', '12.5'],
+  ['12,5', 'number', '12.5'],
+  ['2026-10', 'date', '2026-10-14'],
+  ['14 oct', 'date', '2026-10-14'],
+])('%j matches the %s value %s', (text, type, value) => {
+  expect(findNames([buildPoint('Glebe', [{type, value}])], text)).toEqual([
+    'Glebe',
+  ]);
+});
+
+test.each(['null', 'abc', 'photos'])(
+  '%j matches no empty value, media id or label',
+  text => {
+    const fields = [
+      {label: 'Sown', type: 'date', value: null},
+      {label: 'Photos', type: 'image', value: ['abc']},
+    ];
+
+    expect(findNames([buildPoint('Glebe', fields)], text)).toEqual([]);
+  },
+);
