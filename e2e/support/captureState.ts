@@ -32,4 +32,5 @@ export async function captureState(page, name) {
   await saveScreenshot(page, `${name}.large`);
   await restoreText.evaluate(restore => restore());
   await page.setViewportSize(viewport);
+  await page.waitForTimeout(TRANSITION_MS);
 }

@@ -10,8 +10,12 @@ export async function flushUnsentData(
   workspace: Workspace,
 ): Promise<UnsentCount[]> {
   const draftCount = Object.keys(workspace.drafts.store.getState()).length;
+  const hasOutline = Boolean(
+    workspace.sketchStore.getState().sketch?.outline.length,
+  );
   return [
     {noun: 'track', count: await workspace.tracking.flushTracks()},
     {noun: 'draft', count: draftCount},
+    {noun: 'outline', count: Number(hasOutline)},
   ].filter(({count}) => count > 0);
 }

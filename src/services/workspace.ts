@@ -2,6 +2,7 @@ import {createMapStore, openMapSettingsStore} from '../store/mapStore';
 import type {NetworkStore} from '../store/networkStore';
 import {removeUserStorageKeys} from '../store/persistedStore';
 import {openSearchScopesStore} from '../store/searchScopesStore';
+import {openSketchStore} from '../store/sketchStore';
 import {
   createAuthorizedClient,
   type ApiClient,
@@ -45,6 +46,7 @@ export async function openWorkspace({
   const pointSync = new PointSync(api, pointCache);
   const mapSettingsStore = await openMapSettingsStore(userId);
   const searchScopesStore = await openSearchScopesStore(userId);
+  const sketchStore = await openSketchStore(userId);
   const mapStore = createMapStore(mapSettingsStore.getState().lastCamera);
   const {files, location} = device;
   const tracking = await openTracking({userId, api, database, location});
@@ -83,6 +85,7 @@ export async function openWorkspace({
     mapSettingsStore,
     mapStore,
     searchScopesStore,
+    sketchStore,
     tracking,
     files,
     fileTransfers,

@@ -11,11 +11,13 @@ export interface PersistedStore<State> extends StoreApi<State> {
 export function createPersistedStore<State>(
   key: string,
   defaults: State,
+  selectPersisted: (state: State) => Partial<State> = state => state,
 ): PersistedStore<State> {
   const store = createStore<State>()(
     persist(() => defaults, {
       name: key,
       storage: createJSONStorage(() => AsyncStorage),
+      partialize: selectPersisted,
       skipHydration: true,
     }),
   );

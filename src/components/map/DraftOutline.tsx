@@ -3,7 +3,6 @@ import {applyOpacity} from '../../styles/mapColors';
 import type {LatLng} from '../../types/geometry';
 import {toPosition} from '../../utils/map/mercator';
 import {useMapPalette} from './mapPalette';
-import {SpotOverlay} from './SpotOverlay';
 import {Z_INDEXES} from './zIndexes';
 
 interface DraftOutlineProps {
@@ -12,7 +11,7 @@ interface DraftOutlineProps {
   cursor: LatLng | null;
 }
 
-/** An area being drawn, with a handle on each vertex. */
+/** An area being drawn. */
 export function DraftOutline({vertices, cursor}: DraftOutlineProps) {
   const {Polygon, Polyline} = useDevice().mapOverlays;
   const color = useMapPalette().selection;
@@ -50,16 +49,6 @@ export function DraftOutline({vertices, cursor}: DraftOutlineProps) {
           zIndex={Z_INDEXES.line}
         />
       )}
-      {vertices.map((vertex, index) => (
-        <SpotOverlay
-          key={index}
-          name={`Corner ${index + 1}`}
-          lat={vertex.lat}
-          lng={vertex.lng}
-          shape="circle"
-          color="selection"
-        />
-      ))}
     </>
   );
 }

@@ -6,6 +6,7 @@ import {Icon} from '../../components/Icon';
 import {PressableSurface} from '../../components/PressableSurface';
 import {useStartImport} from '../../hooks/useImportUpload';
 import {usePointCounts, usePointSyncStatus} from '../../hooks/usePoints';
+import {useSketchActions} from '../../hooks/useSketch';
 import {radius, shadows, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/themeContext';
 
@@ -14,6 +15,7 @@ export function EmptyMapNotice() {
   const styles = useStyles();
   const navigation = useNavigation();
   const startImport = useStartImport();
+  const {startNewSketch} = useSketchActions();
   const {hasSynced} = usePointSyncStatus();
   const isEmpty = Object.keys(usePointCounts()).length === 0;
   if (!hasSynced || !isEmpty) {
@@ -33,6 +35,14 @@ export function EmptyMapNotice() {
         <Icon name="chevron-right" color="textSecondary" />
       </PressableSurface>
       <View style={styles.row}>
+        <Button
+          label="Draw"
+          icon="polyline"
+          variant="outline"
+          shape="pill"
+          onPress={() => startNewSketch('draw')}
+          style={styles.fill}
+        />
         <Button
           label="Import"
           icon="upload-file"

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {useHasActiveTrack} from '../../hooks/useRecording';
+import {useSketchState} from '../../hooks/useSketch';
 import {shadows} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/themeContext';
 import {DraftsBanner} from '../drafts/DraftsBanner';
@@ -12,6 +13,10 @@ import {NewPostButton} from './NewPostButton';
 import {OwnersButton} from './owners/OwnersButton';
 import {PointMap} from './PointMap';
 import {SearchMarker} from './SearchMarker';
+import {AddPointButton} from './sketch/AddPointButton';
+import {Crosshair} from './sketch/Crosshair';
+import {SketchOverlays} from './sketch/SketchOverlays';
+import {SketchPanel} from './sketch/SketchPanel';
 import {SyncBanner} from './SyncStatus';
 import {AccuracyPill} from './tracking/AccuracyPill';
 import {LocateButton} from './tracking/LocateButton';
@@ -24,11 +29,16 @@ export function MapScreen() {
   const styles = useStyles();
   const {insets, onScreenLayout, onBottomBarLayout} = useMapLayout();
   const hasActiveTrack = useHasActiveTrack();
+  const sketch = useSketchState(state => state.sketch);
   return (
     <View style={styles.screen} onLayout={onScreenLayout}>
-      <PointMap insets={insets}>
+      <PointMap
+        insets={insets}
+        isSelectable={!sketch}
+        centerContent={sketch && sketch.tool !== 'walk' && <Crosshair />}>
         <SearchMarker />
         <LocationOverlays />
+        <SketchOverlays />
       </PointMap>
       <MapTopBar>
         <MapSearchBar />
@@ -38,18 +48,23 @@ export function MapScreen() {
           }
         />
         <DraftsBanner style={shadows.card} />
+        {!sketch && <AddPointButton />}
       </MapTopBar>
       <MapBottomBar onLayout={onBottomBarLayout}>
-        <RecordingPanel>
-          <AccuracyPill />
-          <EmptyMapNotice />
-          <MapToolbar>
-            <OwnersButton />
-            <LocateButton />
-            <TrackButton />
-            <NewPostButton />
-          </MapToolbar>
-        </RecordingPanel>
+        {sketch ? (
+          <SketchPanel sketch={sketch} />
+        ) : (
+          <RecordingPanel>
+            <AccuracyPill />
+            <EmptyMapNotice />
+            <MapToolbar>
+              <OwnersButton />
+              <LocateButton />
+              <TrackButton />
+              <NewPostButton />
+            </MapToolbar>
+          </RecordingPanel>
+        )}
       </MapBottomBar>
       <MapSheets />
     </View>

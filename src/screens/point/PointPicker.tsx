@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Divider} from '../../components/Card';
@@ -9,7 +9,8 @@ import {Screen, useContentPadding} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
 import {SearchField} from '../../components/SearchField';
 import {useBackButton} from '../../hooks/useBackButton';
-import {useOwners, usePoints} from '../../hooks/usePoints';
+import {useOwners} from '../../hooks/usePoints';
+import {usePointSearch} from '../../hooks/usePointSearch';
 import {spacing} from '../../styles/theme';
 import type {CachedPoint} from '../../types/point';
 import {canEditPoint} from '../../utils/pointRules';
@@ -29,19 +30,12 @@ export function PointPicker({
   onPick,
   onCancel,
 }: PointPickerProps) {
-  const points = usePoints();
   const owners = useOwners();
   const padding = useContentPadding();
   const [text, setText] = useState('');
-  const matches = useMemo(
-    () =>
-      points.filter(
-        point =>
-          canEditPoint(point.role) &&
-          point.name.toLowerCase().includes(text.trim().toLowerCase()),
-      ),
-    [points, text],
-  );
+  const matches = usePointSearch(text, {textScope: 'name', ownerScope: 'all'})
+    .map(match => match.point)
+    .filter(point => canEditPoint(point.role));
   useBackButton(true, onCancel);
 
   const cancelButton = (

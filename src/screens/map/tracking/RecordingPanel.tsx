@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {IconButton} from '../../../components/IconButton';
 import {StatRow} from '../../../components/StatRow';
@@ -11,21 +11,17 @@ import {useActiveTrack, useDurationSec} from '../../../hooks/useRecording';
 import {useWatchedPosition} from '../../../hooks/useWatchedPosition';
 import {useWorkspace} from '../../../hooks/useWorkspace';
 import type {LocalTrack} from '../../../services/tracking/localTracks';
-import {radius, shadows, spacing} from '../../../styles/theme';
-import {createThemedStyles} from '../../../styles/themeContext';
+import {spacing} from '../../../styles/theme';
 import {formatDuration} from '../../../utils/formatting';
 import {RecordingStateLabel} from '../../tracks/RecordingStateLabel';
+import {MapPanel} from '../MapPanel';
 import {useAccuracyText} from './AccuracyPill';
 import {RecordingActions} from './RecordingActions';
 import {RecordingNotice} from './RecordingNotice';
 import {useFollowCamera} from './useFollowCamera';
 
-const MAX_HEIGHT_FRACTION = 0.6;
-
 function OpenPanel({track}: {track: LocalTrack}) {
-  const styles = useStyles();
   const {mapStore} = useWorkspace();
-  const {height} = useWindowDimensions();
   const {formatDistance} = useFormatters();
   const isFocused = useIsFocused();
   const isCovered = useMapState(state => state.sheet !== null);
@@ -41,36 +37,36 @@ function OpenPanel({track}: {track: LocalTrack}) {
   useBackButton(isFocused && !isCovered, hidePanel);
 
   return (
-    <View role="region" aria-label="Track recording" style={styles.panel}>
-      <View style={styles.header}>
-        <RecordingStateLabel recording={recording} />
-        <AppText variant="label" color="textSecondary" style={styles.accuracy}>
-          {accuracyText ??
-            (recording.state === 'recording' && 'Waiting for GPS…')}
-        </AppText>
-        <IconButton
-          icon="expand-more"
-          accessibilityLabel="Show map tools"
-          variant="muted"
-          onPress={hidePanel}
-        />
-      </View>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        style={{maxHeight: height * MAX_HEIGHT_FRACTION}}
-        contentContainerStyle={styles.content}>
-        <RecordingNotice recording={recording} position={position} />
-        <StatRow
-          variant="live"
-          stats={[
-            {label: 'Distance', value: formatDistance(recording.distanceM)},
-            {label: 'Time', value: formatDuration(durationSec)},
-          ]}
-        />
-        <RecordingActions track={track} />
-      </ScrollView>
-    </View>
+    <MapPanel
+      accessibilityLabel="Track recording"
+      header={
+        <View style={styles.header}>
+          <RecordingStateLabel recording={recording} />
+          <AppText
+            variant="label"
+            color="textSecondary"
+            style={styles.accuracy}>
+            {accuracyText ??
+              (recording.state === 'recording' && 'Waiting for GPS…')}
+          </AppText>
+          <IconButton
+            icon="expand-more"
+            accessibilityLabel="Show map tools"
+            variant="muted"
+            onPress={hidePanel}
+          />
+        </View>
+      }>
+      <RecordingNotice recording={recording} position={position} />
+      <StatRow
+        variant="live"
+        stats={[
+          {label: 'Distance', value: formatDistance(recording.distanceM)},
+          {label: 'Time', value: formatDuration(durationSec)},
+        ]}
+      />
+      <RecordingActions track={track} />
+    </MapPanel>
   );
 }
 
@@ -81,23 +77,12 @@ export function RecordingPanel({children}: {children: ReactNode}) {
   return track && isOpen ? <OpenPanel track={track} /> : children;
 }
 
-const useStyles = createThemedStyles(colors => ({
-  // The margins cancel the bottom bar's padding, so the panel meets the screen's edges.
-  panel: {
-    marginHorizontal: -spacing.lg,
-    marginBottom: -spacing.md,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.surface,
-    ...shadows.floating,
-  },
+const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
   },
   accuracy: {flex: 1, textAlign: 'right'},
-  content: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs},
-}));
+});

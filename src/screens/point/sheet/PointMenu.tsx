@@ -5,6 +5,7 @@ import {OverflowMenu, type MenuAction} from '../../../components/OverflowMenu';
 import {useDialogs} from '../../../hooks/useDialogs';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useDeletePoint, useUpdatePoint} from '../../../hooks/usePointMutations';
+import {useIsSketching, useSketchActions} from '../../../hooks/useSketch';
 import {showErrorToast, showToast} from '../../../services/toast';
 import type {CachedPoint} from '../../../types/point';
 import {canEditPoint, MAX_POINT_NAME_LENGTH} from '../../../utils/pointRules';
@@ -15,6 +16,8 @@ export function PointMenu({point}: {point: CachedPoint}) {
   const {formatCount} = useFormatters();
   const {mutateAsync: updatePoint} = useUpdatePoint(point.id);
   const {mutateAsync: deletePoint} = useDeletePoint(point.id);
+  const {startEditSketch} = useSketchActions();
+  const isSketching = useIsSketching();
   const [isRenaming, setIsRenaming] = useState(false);
 
   function sendDeletion(): void {
@@ -43,7 +46,13 @@ export function PointMenu({point}: {point: CachedPoint}) {
       onPress: () => setIsRenaming(true),
     },
   ];
+  const shapeAction: MenuAction = {
+    label: point.kind === 'area' ? 'Edit boundary' : 'Move spot',
+    icon: point.kind === 'area' ? 'polyline' : 'open-with',
+    onPress: () => startEditSketch(point),
+  };
   const ownerActions: MenuAction[] = [
+    ...(isSketching ? [] : [shapeAction]),
     {
       label: 'Share',
       icon: 'share',
