@@ -17,11 +17,15 @@ jest.mock(
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
 );
-jest.mock('expo-crypto', () => require('./mocks/crypto'));
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  createURL: path => `hedgerow://${path}`,
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {
+    executionEnvironment: 'bare',
+    expoConfig: {scheme: 'hedgerow', version: '1.0.0'},
+  },
 }));
+jest.mock('expo-crypto', () => require('./mocks/crypto'));
 jest.mock('expo-localization', () => require('./mocks/localization'));
 
 beforeEach(async () => {

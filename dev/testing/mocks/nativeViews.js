@@ -18,6 +18,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// Test views have no native handle, which a scrollable in a sheet warns about.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
+
 // react-native-maps renders its children once the test has fired `mapReady`.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 UIManager.hasViewManagerConfig.mockImplementation(

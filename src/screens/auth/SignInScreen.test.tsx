@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
+import {openAuthSessionAsync} from 'expo-web-browser';
 import {createFakeBackend} from '../../../dev/fake-backend';
 import {
   enterText,
@@ -7,6 +8,18 @@ import {
   renderApp,
 } from '../../../dev/testing/renderApp';
 import {createUser} from '../../../dev/testing/seeding';
+import {answerProviderPage} from '../../../dev/testing/singleSignOn';
+
+jest.mock('expo-web-browser');
+
+const SSO_BUTTON = 'Continue with single sign-on';
+
+let backend, user;
+
+beforeEach(async () => {
+  backend = createFakeBackend();
+  user = await createUser(backend, 'Oak Farm');
+});
 
 async function submitSignIn(email, password) {
   await enterText('E-mail', email);
@@ -15,8 +28,6 @@ async function submitSignIn(email, password) {
 }
 
 test('signs in and stays signed in after a restart', async () => {
-  const backend = createFakeBackend();
-  const user = await createUser(backend, 'Oak Farm');
   const {restartApp} = await renderApp({backend});
 
   await submitSignIn(` ${user.email.toUpperCase()} `, user.password);
@@ -24,12 +35,10 @@ test('signs in and stays signed in after a restart', async () => {
   await restartApp();
   await openTab('Profile');
 
-  expect(await screen.findByText('Sign out')).toBeOnTheScreen();
+  expect(await screen.findByText('Oak Farm')).toBeOnTheScreen();
 });
 
 test('shows a wrong password beside its field', async () => {
-  const backend = createFakeBackend();
-  const user = await createUser(backend, 'Oak Farm');
   await renderApp({backend});
 
   await submitSignIn(user.email, 'wrong password');
@@ -37,4 +46,68 @@ test('shows a wrong password beside its field', async () => {
   expect(
     await screen.findByText("That e-mail and password don't match."),
   ).toBeOnTheScreen();
+});
+
+test('only the mailed code resets a forgotten password', async () => {
+  await renderApp({backend});
+  await enterText('E-mail', user.email);
+  await pressButton('Forgot password?');
+  await pressButton('Send code');
+  await enterText('New password', 'another long one');
+
+  await enterText('Code', '00000000');
+  await pressButton('Set password and sign in');
+  await screen.findByText('This code is wrong or has expired.');
+  await enterText('Code', backend.state.users.get(user.id).resetCode);
+  await pressButton('Set password and sign in');
+
+  expect(await screen.findByLabelText('Profile')).toBeOnTheScreen();
+});
+
+test('single sign-on is hidden unless the server has a provider', async () => {
+  await renderApp({backend});
+
+  await submitSignIn(user.email, 'wrong password');
+  await screen.findByText(/don't match/);
+
+  expect(backend.switches.countRequests('GET /auth/providers')).toBe(1);
+  expect(screen.queryByText(SSO_BUTTON)).toBeNull();
+});
+
+test('a first single sign-on leads to Profile setup', async () => {
+  answerProviderPage(backend, 'crew@farm.example');
+  await renderApp({backend});
+
+  await pressButton(SSO_BUTTON);
+
+  expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
+});
+
+test('single sign-on does not open a password account with the same e-mail', async () => {
+  answerProviderPage(backend, user.email);
+  await renderApp({backend});
+
+  await pressButton(SSO_BUTTON);
+
+  expect(
+    await screen.findByText(/Sign in with its password/),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  [{type: 'cancel'}, 0],
+  [{type: 'success', url: 'hedgerow://sso?error=cancelled'}, 0],
+  [{type: 'success', url: 'hedgerow://sso?error=failed'}, 1],
+])('the browser result %j shows %i errors', async (result, errorCount) => {
+  answerProviderPage(backend, 'crew@farm.example');
+  openAuthSessionAsync.mockClear().mockResolvedValue(result);
+  await renderApp({backend});
+
+  await pressButton(SSO_BUTTON);
+  await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
+  await screen.findByRole('button', {name: SSO_BUTTON, busy: false});
+
+  await waitFor(() =>
+    expect(screen.queryAllByText(/didn't finish/)).toHaveLength(errorCount),
+  );
 });
