@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session
 
 from hedgerow.core.errors import ForbiddenError, NotFoundError, ValidationFailedError
 from hedgerow.core.pagination import PageRequest, fetch_page
+from hedgerow.core.search_keys import build_search_key
 from hedgerow.events.publisher import publish_event
 from hedgerow.events.schemas import Event, EventType
 from hedgerow.friendships.models import FriendshipRecord
@@ -24,7 +25,6 @@ from hedgerow.shares.schemas import Share
 from hedgerow.sync.revisions import lock_owners
 from hedgerow.users.models import UserRecord
 from hedgerow.users.schemas import UserSummary
-from hedgerow.users.service import build_search_key
 
 PROFILE_EVENT_TYPES = (
     EventType.FRIENDSHIPS_CHANGED,

@@ -1,11 +1,10 @@
-import unicodedata
 from uuid import UUID
 
-import regex
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from hedgerow.core.errors import EmailTakenError
+from hedgerow.core.search_keys import build_search_key
 from hedgerow.media.models import HolderType
 from hedgerow.media.references import MediaHolder, MediaSelection, replace_references
 from hedgerow.media.schemas import MediaKind
@@ -14,13 +13,6 @@ from hedgerow.users.models import UserRecord
 from hedgerow.users.schemas import AccountUpdate
 
 MAX_SEARCH_KEY_LENGTH = 200
-
-
-def build_search_key(display_name: str) -> str:
-    """Return `display_name` without case, width or Latin, Greek and Cyrillic accents."""
-    decomposed_name = unicodedata.normalize("NFKD", display_name).casefold()
-    unaccented_name = regex.sub(r"\p{InCombiningDiacriticalMarks}", "", decomposed_name)
-    return unicodedata.normalize("NFC", unaccented_name)[:MAX_SEARCH_KEY_LENGTH]
 
 
 def create_user(session: Session, email: str, password_hash: str | None) -> UserRecord:
@@ -40,7 +32,7 @@ def update_account(session: Session, user_id: UUID, body: AccountUpdate) -> User
     user = session.get_one(UserRecord, user_id, with_for_update=True)
     if body.display_name is not None:
         user.display_name = body.display_name
-        user.search_key = build_search_key(body.display_name)
+        user.search_key = build_search_key(body.display_name)[:MAX_SEARCH_KEY_LENGTH]
     if body.bio is not None:
         user.bio = body.bio
     if "avatar_media_id" in body.model_fields_set:
