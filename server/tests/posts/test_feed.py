@@ -48,6 +48,13 @@ def test_pages_merge_all_grants_newest_first(team):
     assert read_all_ids(team.viewer, "/posts", limit=2) == post_ids[::-1]
 
 
+def test_pages_are_the_same_when_single_point_shares_form_one_range(team, monkeypatch):
+    monkeypatch.setattr("hedgerow.posts.feed.MAX_POINT_RANGE_COUNT", 0)
+    post_ids = create_posts_of_three_owners(team)
+
+    assert read_all_ids(team.viewer, "/posts", limit=2) == post_ids[::-1]
+
+
 def test_pages_skip_no_post_of_the_same_time(team, resources):
     post_ids = create_posts_of_three_owners(team)
     with resources.begin_session() as session:

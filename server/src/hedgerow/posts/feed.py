@@ -14,6 +14,9 @@ from hedgerow.sync.scopes import list_scopes
 
 SORT_COLUMNS = (PostRecord.created_at, PostRecord.id)
 CURSOR_ADAPTER = TypeAdapter(tuple[datetime, UUID])
+# Hundreds of single-point shares come from spots that were shared with one post each. Sorting all
+# their posts is faster than one subquery for each.
+MAX_POINT_RANGE_COUNT = 50
 
 
 def fetch_feed_ids(
@@ -22,7 +25,7 @@ def fetch_feed_ids(
     """Return one page of post ids, newest first, and the next cursor.
 
     One filtered scan by time would read the whole table for a user who sees few posts. So each
-    visible owner contributes at most one page from its own index range, and the ranges are merged.
+    grant contributes at most one page from its own index range, and the ranges are merged.
     """
     newest_keys = (
         select(*SORT_COLUMNS)
@@ -51,6 +54,6 @@ def _build_range_conditions(session: Session, user_id: UUID) -> list[ColumnEleme
     scopes = list_scopes(session, user_id)
     conditions = [PostRecord.point_owner_id == scope.owner_id for scope in scopes if scope.role]
     point_ids = [point_id for scope in scopes if not scope.role for point_id in scope.point_roles]
-    if point_ids:
-        conditions.append(PostRecord.point_id.in_(point_ids))
-    return conditions
+    if len(point_ids) > MAX_POINT_RANGE_COUNT:
+        return [*conditions, PostRecord.point_id.in_(point_ids)]
+    return [*conditions, *(PostRecord.point_id == point_id for point_id in point_ids)]

@@ -1,0 +1,103 @@
+import {uploadPictures} from '../../dev/demo/pictureFiles';
+import {seedComment, seedPost} from '../../dev/testing/postSeeding';
+import {createArea, createGrantee, createUser} from '../../dev/testing/seeding';
+import {deletePost} from '../../src/services/api/posts';
+import {captureState} from '../support/captureState';
+import {server, test} from '../support/fixtures';
+import {failRequests, goOffline, stallRequests} from '../support/network';
+import {getButton, getTextbox, openPointSheet} from '../support/pointScreens';
+import {openFeed} from '../support/postScreens';
+
+const LONG_NAME =
+  'The long meadow beside the old mill race, below the church and behind the dairy';
+
+test('feed and post of the demo farm', async ({openApp, demo}) => {
+  const page = await openApp(demo.owner);
+  await openFeed(page);
+  await getButton(page, 'Post options').first().waitFor();
+  await captureState(page, 'feed/feed');
+
+  await getButton(page, 'Post options').first().click();
+  await captureState(page, 'feed/menu');
+
+  await page.getByRole('menuitem', {name: 'Delete post'}).click();
+  await captureState(page, 'feed/delete');
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Comment, 2 comments').first().click();
+  await page.getByText('The jetter is booked').waitFor();
+  await captureState(page, 'feed/post');
+
+  await goOffline(page);
+  await getTextbox(page, 'Comment').fill('I can be there at eight.');
+  await getButton(page, 'Send comment').click();
+  await captureState(page, 'feed/post-offline');
+
+  await page.reload();
+  await openFeed(page);
+  await page.getByText('showing saved posts').waitFor();
+  await captureState(page, 'feed/offline');
+});
+
+test("posts in a point's sheet", async ({openApp, demo}) => {
+  const page = await openApp(demo.owner);
+  await openPointSheet(page, 'Long Meadow');
+  await page.getByRole('tab', {name: 'Posts 2'}).click();
+  await captureState(page, 'feed/point-posts');
+
+  await getButton(page, 'Close').click();
+  await openPointSheet(page, 'Home Close');
+  await page.getByRole('tab', {name: 'Posts'}).click();
+  await page.getByText('No posts').waitFor();
+  await captureState(page, 'feed/point-posts-empty');
+});
+
+test('feed without posts', async ({openApp}) => {
+  const page = await openApp(await createUser(server, 'Oak Farm'));
+  const stopFailing = await failRequests(page, 'GET /posts');
+  const releaseRequests = await stallRequests(page, 'GET /posts');
+  await openFeed(page);
+  await captureState(page, 'feed/loading');
+
+  releaseRequests();
+  await getButton(page, 'Retry').waitFor();
+  await captureState(page, 'feed/error');
+
+  await stopFailing();
+  await getButton(page, 'Retry').click();
+  await page.getByText('No posts').waitFor();
+  await captureState(page, 'feed/empty');
+});
+
+test('post with long names, which is then deleted', async ({openApp}) => {
+  const owner = await createUser(
+    server,
+    'Lower Hatherington Estate and Dairy Farm',
+  );
+  const viewer = await createGrantee(server, owner, 'Vera', 'viewer');
+  const post = await seedPost(owner, {
+    pointId: (await createArea(owner, {name: LONG_NAME})).id,
+    caption:
+      'The whole north side needs clearing before the drill arrives. '.repeat(
+        5,
+      ),
+    mediaIds: await uploadPictures(owner, ['wheat.jpg', 'tractor.jpg']),
+  });
+  const page = await openApp(viewer);
+  await openFeed(page);
+  await getButton(page, 'Post options').waitFor();
+  await captureState(page, 'feed/long-names');
+
+  await getButton(page, 'Comment, 0 comments').click();
+  await page.getByText('No comments yet').waitFor();
+  await captureState(page, 'feed/post-no-comments');
+
+  await failRequests(page, 'GET /posts/*/comments');
+  await seedComment(owner, post.id, 'Thursday suits.');
+  await getButton(page, 'Retry').scrollIntoViewIfNeeded();
+  await captureState(page, 'feed/comments-error');
+
+  await deletePost(owner.api, post.id);
+  await page.getByText('Post not available').waitFor();
+  await captureState(page, 'feed/post-deleted');
+});
