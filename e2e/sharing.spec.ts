@@ -18,7 +18,7 @@ test("sharing changes reach the other person's map without a reload", async ({
 
   await test.step('a viewer share fills the map', async () => {
     await openProfile(ownerPage, /^Friends/);
-    await ownerPage.getByLabel('Find people by name').fill('fencing crew');
+    await ownerPage.getByLabel('Search by name').fill('fencing crew');
     await pressButtons(ownerPage, 'Add Fencing Crew');
     await openProfile(workerPage, /1 request/, 'Accept Elm Farm', 'Back');
     await workerPage.getByRole('tab', {name: 'Map'}).click();

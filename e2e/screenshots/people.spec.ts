@@ -25,9 +25,9 @@ test('friends', async ({openApp, demo}) => {
   await openProfile(page, /^Friends/);
   await captureWithText(page, 'Can edit your map', 'friends');
 
-  await page.getByLabel('Find people by name').fill('oo');
+  await page.getByLabel('Search by name').fill('oo');
   await captureWithText(page, 'Moor Farm', 'friends-search');
-  await page.getByLabel('Find people by name').fill('zzz');
+  await page.getByLabel('Search by name').fill('zzz');
   await captureWithText(page, 'No people found', 'friends-search-empty');
 
   await pressButtons(page, 'Clear search', /^Fen Drainage/);
@@ -35,7 +35,10 @@ test('friends', async ({openApp, demo}) => {
   await pressButtons(page, 'Remove friend');
   await captureWithText(page, /They lose/, 'friend-removal');
 
-  await pressButtons(page, 'Cancel', 'Back');
+  await pressButtons(page, 'Cancel', 'Back', /^Grain Haulage/);
+  await captureWithText(page, /through/, 'friend-in-group');
+
+  await pressButtons(page, 'Back');
   await goOffline(page);
   await pressButtons(page, 'Accept Brook Vets');
   await captureWithText(page, /You're offline/, 'friends-offline');

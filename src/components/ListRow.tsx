@@ -5,6 +5,8 @@ import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {PressableSurface} from './PressableSurface';
 
+const MIN_TEXT_WIDTH = 88;
+
 export interface ListRowProps extends Pick<
   PressableProps,
   'role' | 'aria-checked' | 'disabled'
@@ -38,17 +40,21 @@ export function ListRow({
       {icon && (
         <Icon name={icon} color={isDestructive ? 'errorText' : 'primary'} />
       )}
-      <View style={styles.texts}>
-        <AppText numberOfLines={3} color={isDestructive ? 'errorText' : 'text'}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="label" color="textSecondary" numberOfLines={3}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <AppText
+            numberOfLines={3}
+            color={isDestructive ? 'errorText' : 'text'}>
+            {title}
           </AppText>
-        )}
+          {subtitle !== undefined && (
+            <AppText variant="label" color="textSecondary" numberOfLines={3}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );
@@ -72,5 +78,14 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: spacing.sm,
   },
-  texts: {flex: 1},
+  // A wide `trailing` wraps below the texts instead of squeezing them.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH},
 });

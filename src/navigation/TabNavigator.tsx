@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components/Icon';
+import {useFriendships} from '../hooks/useFriendships';
 import {useTheme} from '../styles/themeContext';
 import type {TabRoutes} from '../types/navigation';
 import {FeedNavigator} from './FeedNavigator';
@@ -31,6 +32,7 @@ function createTabOptions(
 export function TabNavigator() {
   const {colors} = useTheme();
   const {bottom} = useSafeAreaInsets();
+  const requestCount = useFriendships().data?.incoming.length;
   return (
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}
@@ -65,7 +67,14 @@ export function TabNavigator() {
       <Tab.Screen
         name="ProfileTab"
         component={ProfileNavigator}
-        options={createTabOptions('Profile', 'person')}
+        options={{
+          ...createTabOptions('Profile', 'person'),
+          tabBarBadge: requestCount || undefined,
+          tabBarBadgeStyle: {
+            backgroundColor: colors.accentText,
+            color: colors.onPrimary,
+          },
+        }}
       />
     </Tab.Navigator>
   );

@@ -58,6 +58,17 @@ function checkReauthentication(
   }
 }
 
+function removeAuthoredRecords(
+  records: Map<string, {authorId: string | null}>,
+  userId: string,
+): void {
+  for (const [id, {authorId}] of records) {
+    if (authorId === userId) {
+      records.delete(id);
+    }
+  }
+}
+
 export function addAccountRoutes(app: Hono, state: State): void {
   app.get('/users/search', context => {
     const userId = getCallerId(state, context);
@@ -99,6 +110,10 @@ export function addAccountRoutes(app: Hono, state: State): void {
     }
     for (const group of listVisibleGroups(state, user.id)) {
       removeGroup(state, group);
+    }
+    if (!body.keepPosts) {
+      removeAuthoredRecords(state.posts, user.id);
+      removeAuthoredRecords(state.comments, user.id);
     }
     state.users.delete(user.id);
     return context.body(null, 204);

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {Banner} from '../../components/Banner';
 import {RowGroup} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
@@ -11,14 +12,28 @@ import {useShares} from '../../hooks/useShares';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {showToast} from '../../services/toast';
 import type {AppScreenProps} from '../../types/navigation';
-import type {Friendship} from '../../types/people';
+import type {Friendship, Group} from '../../types/people';
 import {findByUserId} from '../../utils/people/friendships';
-import {hasMember, toUserGrantee} from '../../utils/people/shares';
+import {hasMember, ROLE_VERBS, toUserGrantee} from '../../utils/people/shares';
 import {GroupList} from './GroupList';
 import {MapAccessChoice} from './MapAccessChoice';
 import {PeopleScreen} from './PeopleScreen';
 import {PersonCard} from './PersonCard';
 import {PointShares} from './PointShares';
+
+/** Names the access that stays whatever the friend's own role is. */
+function GroupAccessBanner({groups}: {groups: Group[]}) {
+  const group =
+    groups.find(({role}) => role === 'editor') ??
+    groups.find(({role}) => role === 'viewer');
+  return group?.role ? (
+    <Banner
+      icon="groups"
+      tone="accent"
+      message={`Can ${ROLE_VERBS[group.role]} your map through “${group.name}”, whatever you choose below.`}
+    />
+  ) : null;
+}
 
 function FriendDetails({friendship}: {friendship: Friendship}) {
   const {user} = friendship;
@@ -27,6 +42,9 @@ function FriendDetails({friendship}: {friendship: Friendship}) {
   const {formatCount} = useFormatters();
   const sharesQuery = useShares();
   const {data: groups = []} = useGroups();
+  const ownGroups = groups.filter(
+    group => group.ownerId === userId && hasMember(group, user.id),
+  );
   const sharedPointCount = usePointCounts()[user.id];
   const grantee = toUserGrantee(user.id);
   const removeFriend = useRemoveFriend(friendship, () => {
@@ -49,6 +67,7 @@ function FriendDetails({friendship}: {friendship: Friendship}) {
       <QueryContent query={sharesQuery}>
         {shares => (
           <>
+            <GroupAccessBanner groups={ownGroups} />
             <MapAccessChoice grantee={grantee} shares={shares} />
             <PointShares grantee={grantee} shares={shares} />
           </>
@@ -57,9 +76,7 @@ function FriendDetails({friendship}: {friendship: Friendship}) {
       <GroupList
         title="In your groups"
         footer="The highest role counts, whether it's their own or a group's."
-        groups={groups.filter(
-          group => group.ownerId === userId && hasMember(group, user.id),
-        )}
+        groups={ownGroups}
       />
       <RowGroup>
         <ListRow

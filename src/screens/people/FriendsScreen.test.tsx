@@ -33,7 +33,7 @@ test('sends a request to a person found by name, then cancels it', async () => {
   await openFriends();
   await screen.findByText('Add friends to share');
 
-  await enterText('Find people by name', ' hill ');
+  await enterText('Search by name', ' hill ');
   await pressButton('Add Ben Hill');
   await screen.findByText(/^Request sent/);
   expect(await fetchFriendships(ben.api)).toMatchObject([{status: 'pending'}]);
@@ -46,7 +46,7 @@ test('sends a request to a person found by name, then cancels it', async () => {
 test('says when nobody has the name', async () => {
   await openFriends();
 
-  await enterText('Find people by name', 'Nobody');
+  await enterText('Search by name', 'Nobody');
 
   expect(await screen.findByText('No people found')).toBeOnTheScreen();
 });
@@ -97,6 +97,21 @@ test("sets a friend's role, and asks before it stops sharing", async () => {
   await pressButton('Stop sharing');
   await screen.findByRole('radio', {name: 'Not shared', checked: true});
   expect(await fetchShares(user.api)).toEqual([]);
+});
+
+test("a friend's screen names the access that a group gives", async () => {
+  await createGroup(
+    user,
+    'Harvest',
+    [await createFriend(backend, user, 'Ben')],
+    'editor',
+  );
+
+  await openFriends(/Ben/);
+
+  expect(
+    await screen.findByText(/^Can edit your map through “Harvest”/),
+  ).toBeOnTheScreen();
 });
 
 test('removing a friend first lists what ends in both directions', async () => {

@@ -20,7 +20,7 @@ export function FriendsScreen() {
     <PeopleScreen title="Friends">
       <SearchField
         ref={searchInput}
-        placeholder="Find people by name"
+        placeholder="Search by name"
         maxLength={40}
         value={searchText}
         onChangeText={setSearchText}

@@ -6,6 +6,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useRemoveMember} from '../../hooks/useGroups';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {Group} from '../../types/people';
+import {ROLE_VERBS} from '../../utils/people/shares';
 import {PeopleScreen} from './PeopleScreen';
 import {PersonCard} from './PersonCard';
 
@@ -21,7 +22,7 @@ export function JoinedGroup({group, onLeft}: JoinedGroupProps) {
   const {formatCount} = useFormatters();
   const {mutate: removeMember, isPending} = useRemoveMember(group.id, onLeft);
   const access = group.role
-    ? `Members can ${group.role === 'editor' ? 'edit' : 'view'} their map.`
+    ? `Members can ${ROLE_VERBS[group.role]} their map.`
     : "It doesn't give access to their whole map.";
 
   async function confirmLeaving(): Promise<void> {

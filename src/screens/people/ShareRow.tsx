@@ -4,7 +4,7 @@ import {useDialogs} from '../../hooks/useDialogs';
 import {useSetShareRole} from '../../hooks/useShares';
 import {useTheme} from '../../styles/themeContext';
 import type {Share, ShareRole} from '../../types/people';
-import {getGranteeName} from '../../utils/people/shares';
+import {getGranteeName, ROLE_VERBS} from '../../utils/people/shares';
 import {RoleBadge} from './RoleBadge';
 import {useAllPointsLabel} from './useAllPointsLabel';
 import {useConfirmUnshare} from './useConfirmUnshare';
@@ -25,13 +25,12 @@ export function ShareRow({share, ...rowProps}: ShareRowProps) {
   const {mutate, isPending} = useSetShareRole(share);
 
   async function changeShare(): Promise<void> {
-    const isEditor = share.role === 'editor';
     const points = share.pointId ? `“${share.pointName}”` : allPointsLabel;
     const choice = await chooseOption<ShareRole | 'stop'>({
       title: getGranteeName(share),
-      message: `Can ${isEditor ? 'edit' : 'view'} ${points}.`,
+      message: `Can ${ROLE_VERBS[share.role]} ${points}.`,
       options: [
-        isEditor
+        share.role === 'editor'
           ? {value: 'viewer', label: 'Make viewer', icon: 'visibility'}
           : {value: 'editor', label: 'Make editor', icon: 'edit'},
         {value: 'stop', label: 'Stop sharing', icon: 'block'},

@@ -55,12 +55,12 @@ function DeletionForm({stats}: {stats: Schemas['AccountStats']}) {
         <ListRow
           icon="delete-outline"
           title={`Deletes your ${points}`}
-          subtitle="With their posts and photos, and all your tracks and drafts."
+          subtitle="And their posts, and your tracks and drafts."
         />
         <ListRow icon="group-off" title={accessLoss} />
         <ListRow
           icon="history"
-          title="Keeps your edits on other people's points"
+          title="Your edits on other maps stay"
           subtitle="They are credited to “Former member”."
         />
       </RowGroup>

@@ -15,13 +15,13 @@ import {PersonCard} from '../people/PersonCard';
 
 function ProfileStats() {
   const {formatArea, formatNumber} = useFormatters();
-  const {areaCount, totalAreaM2} = useOwnPointTotals();
+  const totals = useOwnPointTotals();
   const friends = useFriendships().data?.friends;
   return (
     <StatRow
       stats={[
-        {label: 'Areas', value: formatNumber(areaCount)},
-        {label: 'Total', value: formatArea(totalAreaM2)},
+        {label: 'Areas', value: totals ? formatNumber(totals.areaCount) : '–'},
+        {label: 'Total', value: totals ? formatArea(totals.totalAreaM2) : '–'},
         {label: 'Friends', value: friends ? formatNumber(friends.length) : '–'},
       ]}
     />

@@ -7,6 +7,11 @@ export const ROLE_LABELS: Record<ShareRole, string> = {
   editor: 'Editor',
 };
 
+export const ROLE_VERBS: Record<ShareRole, string> = {
+  viewer: 'view',
+  editor: 'edit',
+};
+
 export const ROLE_DESCRIPTIONS: Record<ShareRole, string> = {
   viewer: 'Sees points and posts, comments and likes.',
   editor: 'Also edits items and adds posts.',
