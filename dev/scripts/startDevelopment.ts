@@ -1,4 +1,7 @@
-/** `npm run dev [-- --reset]`; `--server-only` leaves out Metro and the preview. */
+/**
+ * `npm run dev [-- --reset]`. `--server-only` leaves out Metro and the preview;
+ * `--fake` runs the preview against the fake backend.
+ */
 import type {ChildProcess} from 'node:child_process';
 import {networkInterfaces} from 'node:os';
 import {parseArgs} from 'node:util';
@@ -19,6 +22,7 @@ import {
 
 const {API_PORT, METRO_PORT, PREVIEW_PORT} = settings;
 const API_URL = `http://127.0.0.1:${API_PORT}`;
+const PUBLIC_HOST = settings.API_PUBLIC_HOST || findLanAddress();
 
 const children: ChildProcess[] = [];
 let isStopping = false;
@@ -54,46 +58,60 @@ async function startBundler(port: string, args: string[]): Promise<void> {
   await waitForUrl(`http://localhost:${port}/status`, bundler);
 }
 
-function printAddresses(hasBundlers: boolean): void {
-  const lanAddress = findLanAddress();
-  const bundlerLines = [
-    `Preview   http://localhost:${PREVIEW_PORT}/?apiPort=${API_PORT}`,
-    `Phone     http://${lanAddress}:${METRO_PORT} (open in a development build)`,
-  ];
+function startBackend({fake = false, reset = false}): ChildProcess {
+  if (fake) {
+    return startProcess(process.execPath, [
+      '--import=tsx',
+      'dev/fake-backend/serve.ts',
+    ]);
+  }
+  requireServerPackages();
+  return startServerProcess(reset ? ['--reset'] : [], {
+    env: {API_PUBLIC_HOST: PUBLIC_HOST},
+  });
+}
+
+async function startPreview(): Promise<string> {
+  await startBundler(PREVIEW_PORT, ['dev/preview', '--web']);
+  return `Preview   http://localhost:${PREVIEW_PORT}/?apiPort=${API_PORT}`;
+}
+
+async function startMetro(): Promise<string> {
+  await startBundler(METRO_PORT, ['--dev-client']);
+  return `Phone     http://${PUBLIC_HOST}:${METRO_PORT} (open it in a development build)`;
+}
+
+function printAddresses(bundlerLines: string[]): void {
   const lines = [
-    ...(hasBundlers ? bundlerLines : []),
-    `API       ${API_URL}/docs (http://${lanAddress}:${API_PORT} on the network)`,
+    'Hedgerow is running. Ctrl-C stops it.',
+    ...bundlerLines,
+    `API       ${API_URL}`,
     `Accounts  ${ACCOUNT_NAMES.map(getDemoEmail).join(', ')}`,
     `Password  ${DEMO_PASSWORD}`,
   ];
-  console.log(`\nHedgerow is running. Ctrl-C stops it.\n${lines.join('\n')}\n`);
+  console.log(`\n${lines.join('\n')}\n`);
 }
 
 async function startDevelopment(): Promise<void> {
+  const flag = {type: 'boolean'} as const;
   const {values: options} = parseArgs({
-    options: {reset: {type: 'boolean'}, 'server-only': {type: 'boolean'}},
+    options: {reset: flag, fake: flag, 'server-only': flag},
   });
-  requireServerPackages();
-  const server = superviseProcess(
-    startServerProcess(options.reset ? ['--reset'] : [], {
-      env: {
-        API_HOST: settings.API_HOST,
-        API_PUBLIC_HOST: settings.API_PUBLIC_HOST || findLanAddress(),
-      },
-    }),
+  console.log(
+    'Starting the API. The first start also loads the place names and the demo farm.',
   );
-  if (!(await waitForUrl(`${API_URL}/health`, server))) {
+  const backend = superviseProcess(startBackend(options));
+  if (!(await waitForUrl(`${API_URL}/health`, backend))) {
     return;
   }
   await seedDemo({httpDefaults: {baseURL: API_URL}});
-  if (!options['server-only']) {
-    await Promise.all([
-      startBundler(METRO_PORT, ['--dev-client']),
-      startBundler(PREVIEW_PORT, ['dev/preview', '--web']),
-    ]);
-  }
+
+  const bundlers = options.fake ? [startPreview] : [startPreview, startMetro];
+  const bundlerLines = options['server-only']
+    ? []
+    : await Promise.all(bundlers.map(start => start()));
   if (!isStopping) {
-    printAddresses(!options['server-only']);
+    printAddresses(bundlerLines);
   }
 }
 

@@ -43,6 +43,7 @@ export function TabNavigator() {
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: {
+          fontFamily: 'System',
           fontSize: 12,
           lineHeight: 16,
           fontWeight: navigation.isFocused() ? '700' : '400',

@@ -49,7 +49,7 @@ export function PointResults({
       contentContainerStyle={padding}
       ListHeaderComponent={
         <View style={styles.header}>
-          <OfflineBanner detail="searching the points saved on this phone" />
+          <OfflineBanner detail="searching your saved map" />
           <SearchScopeControls />
           {matches.length > 0 && (
             <SectionTitle title={formatCount(matches.length, 'point')} />

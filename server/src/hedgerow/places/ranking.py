@@ -5,7 +5,7 @@ from hedgerow.places.models import MAX_KEY_BYTES
 
 # A match on a place's own name counts as much as one on an alternate name of a place this many
 # times larger.
-PRIMARY_NAME_FACTOR = 10
+PRIMARY_NAME_FACTOR = 50
 TIER_MINIMUM_WEIGHTS = (3_000_000, 300_000, 30_000, 0)
 TIERS = range(len(TIER_MINIMUM_WEIGHTS))
 
