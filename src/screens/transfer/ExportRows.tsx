@@ -44,7 +44,7 @@ const EXPORTS: {
 export function ExportRows() {
   const {colors} = useTheme();
   const {formatCount} = useFormatters();
-  const {pointCount} = useOwnPointTotals();
+  const pointCount = useOwnPointTotals()?.pointCount ?? 0;
   const isOnline = useIsOnline();
   const {mutate, isPending, variables: pendingKind} = useExport();
   return (
