@@ -126,3 +126,24 @@ test('the audience is everyone else who would see the post', async () => {
   });
   expect(await fetchPostAudience(viewer.api, null)).toEqual({users: []});
 });
+
+test.each([
+  [true, [{author: null, authorId: null}]],
+  [false, []],
+])(
+  'account deletion with keepPosts=%s leaves the comments %j',
+  async (keepPosts, expectedComments) => {
+    const {owner, viewer, post} = await createTeam();
+    await seedComment(viewer, post.id, 'Seen it');
+
+    await viewer.api({
+      method: 'POST',
+      url: '/users/me/deletion',
+      data: {password: viewer.password, keepPosts},
+    });
+
+    expect((await fetchComments(owner.api, post.id)).items).toMatchObject(
+      expectedComments,
+    );
+  },
+);

@@ -7,6 +7,7 @@ import {removePoint} from '../pointStorage';
 import {findFriendship, listFriendships} from '../relationships';
 import type {State} from '../state';
 import {authenticateRequest, getCallerId, revokeTokenFamilies} from '../tokens';
+import {removeAuthoredContent} from './comments';
 import {removeFriendship, serializeFriendship} from './friendships';
 import {listVisibleGroups, removeGroup} from './groups';
 import {listShares} from './shares';
@@ -114,6 +115,9 @@ export function addAccountRoutes(app: Hono, state: State): void {
     if (!body.keepPosts) {
       removeAuthoredRecords(state.posts, user.id);
       removeAuthoredRecords(state.comments, user.id);
+    }
+    if (!body.keepPosts) {
+      removeAuthoredContent(state, user.id);
     }
     state.users.delete(user.id);
     return context.body(null, 204);

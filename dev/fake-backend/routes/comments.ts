@@ -24,6 +24,17 @@ function listComments(state: State, postId: string): Comment[] {
     .reverse();
 }
 
+/** Deletes the posts and comments of `userId`. */
+export function removeAuthoredContent(state: State, userId: string): void {
+  for (const records of [state.posts, state.comments]) {
+    for (const {id, authorId} of records.values()) {
+      if (authorId === userId) {
+        records.delete(id);
+      }
+    }
+  }
+}
+
 export function addCommentRoutes(app: Hono, state: State): void {
   app.get('/posts/:postId/comments', context => {
     const comments = listComments(state, requirePost(state, context).id);

@@ -6,6 +6,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import type {EditConflict} from '../../../hooks/usePointEditor';
 import {radius, spacing} from '../../../styles/theme';
 import {createThemedStyles} from '../../../styles/themeContext';
+import {resolveAuthor} from '../../../utils/authors';
 import type {ValueConflict} from '../../../utils/pointMerge';
 import {formatFieldValue} from '../fields/fieldTypes';
 
@@ -51,7 +52,7 @@ export function ConflictDialog({
   onCancel,
 }: ConflictDialogProps) {
   const {formatTimeAgo} = useFormatters();
-  const author = currentPoint.updatedBy?.displayName ?? 'Former member';
+  const author = resolveAuthor(currentPoint.updatedBy).displayName;
   const overlap =
     conflicts.length > 0 ? 'You both changed:' : "Your changes don't overlap.";
   return (

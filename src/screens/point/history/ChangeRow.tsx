@@ -11,13 +11,12 @@ import {showErrorToast, showToast} from '../../../services/toast';
 import {spacing} from '../../../styles/theme';
 import {createThemedStyles} from '../../../styles/themeContext';
 import type {Point} from '../../../types/api';
+import {resolveAuthor} from '../../../utils/authors';
 import {
   buildRestoreChanges,
   type PointChange,
 } from '../../../utils/pointHistory';
 import {describeChange} from './describeChange';
-
-const FORMER_MEMBER = {id: '', displayName: 'Former member'};
 
 export function ChangeRow({
   point,
@@ -31,7 +30,7 @@ export function ChangeRow({
   const {confirmAction} = useDialogs();
   const update = useUpdatePoint(point.id);
   const [newFieldId] = useState(randomUUID);
-  const author = change.author ?? FORMER_MEMBER;
+  const author = resolveAuthor(change.author);
   const {title, oldText, newText} = describeChange(change, formatters);
   const restoreChanges = buildRestoreChanges(point, change, newFieldId);
 

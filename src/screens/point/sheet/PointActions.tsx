@@ -4,6 +4,7 @@ import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {WrappingRow} from '../../../components/Chip';
 import {useHasDraft} from '../../../hooks/useDrafts';
+import {spacing} from '../../../styles/theme';
 import type {CachedPoint} from '../../../types/point';
 import {canEditPoint} from '../../../utils/pointRules';
 import {DirectionButton} from './DirectionButton';
@@ -50,5 +51,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
+    marginRight: -spacing.md,
   },
 });
