@@ -27,8 +27,8 @@ export function createTestSqlite() {
     },
     terminateProcess() {
       processId += 1;
-      // Exporting reopens the file, which rolls back an open transaction.
-      databases.forEach(database => database.export());
+      // The savepoint opens a transaction if none is open, so that ROLLBACK cannot fail.
+      databases.forEach(database => database.exec('SAVEPOINT killed; ROLLBACK'));
     },
   };
 }

@@ -4,6 +4,7 @@ import {
   createTrack,
   fetchTrackPoints,
   fetchTracks,
+  toTrackPoint,
   updateTrack,
 } from '../../src/services/api/tracks';
 import type {SimulatedLocation} from '../location/SimulatedLocation';
@@ -14,12 +15,7 @@ import type {TestUser} from './seeding';
 export function buildTrackPoints(distanceM: number) {
   const startedAt = Date.parse('2026-05-04T08:00:00Z');
   return generateWalk({distanceM, speedMPerSec: 10, startedAt}).map(
-    ({timestamp, ...fix}, seq) => ({
-      ...fix,
-      seq,
-      segmentIndex: 0,
-      t: new Date(timestamp).toISOString(),
-    }),
+(fix, seq) => toTrackPoint({...fix, seq, segmentIndex: 0}),
   );
 }
 

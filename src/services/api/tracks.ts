@@ -1,10 +1,15 @@
 import type {Page, Schemas} from '../../types/api';
+import type {RecordedPoint} from '../../utils/tracking/recording';
 import type {ApiClient} from './client';
 
 export type Track = Schemas['Track'];
 export type TrackPoint = Schemas['TrackPoint'];
 
 export const MAX_BATCH_POINT_COUNT = 1000;
+
+export function toTrackPoint({timestamp, ...point}: RecordedPoint): TrackPoint {
+  return {...point, t: new Date(timestamp).toISOString()};
+}
 
 export function createTrack(api: ApiClient, track: Schemas['TrackCreate']) {
   return api<Track>({method: 'POST', url: '/tracks', data: track});

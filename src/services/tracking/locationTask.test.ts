@@ -69,10 +69,10 @@ test('it records after the session expires, and uploads after sign-in', async ()
   await emitWalk(location, 100);
 
   await signIn(user);
-  const {tracking} = await app.runtime.getWorkspace(user.id);
+  const {tracking, api} = await app.runtime.getWorkspace(user.id);
   await tracking.sync.uploadTracks();
 
-  const [track] = await readServerTracks(user);
+  const [track] = await readServerTracks({api});
   expect(track.distanceM).toBeCloseTo(200);
 });
 

@@ -2,7 +2,6 @@ import {randomUUID} from 'expo-crypto';
 import {
   getDurationMs,
   getLastActivityAt,
-  type RecordedPoint,
 } from '../../utils/tracking/recording';
 import {ApiError, hasErrorCode} from '../api/apiError';
 import type {ApiClient} from '../api/client';
@@ -11,9 +10,9 @@ import {
   createTrack,
   deleteTrack,
   MAX_BATCH_POINT_COUNT,
+  toTrackPoint,
   updateTrack,
   type Track,
-  type TrackPoint,
 } from '../api/tracks';
 import type {LocalTrack, LocalTrackRepository} from './localTracks';
 import type {ServerTrackCache} from './serverTracks';
@@ -26,10 +25,6 @@ export interface TrackStorage {
 
 function toIsoTime(timestamp: number): string {
   return new Date(timestamp).toISOString();
-}
-
-function toTrackPoint({timestamp, ...point}: RecordedPoint): TrackPoint {
-  return {...point, t: toIsoTime(timestamp)};
 }
 
 /** Deletes the server's copy of a track, if it has one, and the cached one. */
