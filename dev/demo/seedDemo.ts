@@ -7,11 +7,13 @@ import {seedPeople} from './seedPeople';
 import {seedPoints} from './seedPoints';
 import {seedPosts} from './seedPosts';
 import {seedShares} from './seedShares';
+import {seedTracks} from './seedTracks';
 
 /** Run in order, after the accounts and points exist. */
 const TOPIC_SEEDERS: ((demo: Demo) => Promise<void>)[] = [
   seedShares,
   seedPeople,
+  seedTracks,
   seedMedia,
   seedPosts,
 ];

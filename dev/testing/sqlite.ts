@@ -28,7 +28,9 @@ export function createTestSqlite() {
     terminateProcess() {
       processId += 1;
       // The savepoint opens a transaction if none is open, so that ROLLBACK cannot fail.
-      databases.forEach(database => database.exec('SAVEPOINT killed; ROLLBACK'));
+      databases.forEach(database =>
+        database.exec('SAVEPOINT killed; ROLLBACK'),
+      );
     },
   };
 }

@@ -15,7 +15,7 @@ import type {TestUser} from './seeding';
 export function buildTrackPoints(distanceM: number) {
   const startedAt = Date.parse('2026-05-04T08:00:00Z');
   return generateWalk({distanceM, speedMPerSec: 10, startedAt}).map(
-(fix, seq) => toTrackPoint({...fix, seq, segmentIndex: 0}),
+    (fix, seq) => toTrackPoint({...fix, seq, segmentIndex: 0}),
   );
 }
 

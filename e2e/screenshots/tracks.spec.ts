@@ -17,7 +17,8 @@ import {
   startTracking,
 } from '../support/tracking';
 
-const LONG_NAME = 'Down the old mill race, round the church and behind the barn';
+const LONG_NAME =
+  'Down the old mill race, round the church and behind the barn';
 
 /** Waits for `text`, then captures the state. */
 async function captureText(page, text, name) {

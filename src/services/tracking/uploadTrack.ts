@@ -1,8 +1,5 @@
 import {randomUUID} from 'expo-crypto';
-import {
-  getDurationMs,
-  getLastActivityAt,
-} from '../../utils/tracking/recording';
+import {getDurationMs, getLastActivityAt} from '../../utils/tracking/recording';
 import {ApiError, hasErrorCode} from '../api/apiError';
 import type {ApiClient} from '../api/client';
 import {
