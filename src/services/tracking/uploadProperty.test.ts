@@ -101,7 +101,7 @@ async function startScenario() {
     async finishUploads() {
       backend.switches.clearRules();
       const unsentCount = await app.workspace.tracking.flushTracks();
-      return {unsentCount, tracks: await readServerTracks(user)};
+      return {unsentCount, tracks: await readServerTracks(app.workspace)};
     },
   };
 }
