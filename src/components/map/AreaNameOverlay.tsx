@@ -7,21 +7,21 @@ import type {LatLng} from '../../types/geometry';
 import {DarkBaseMapContext} from './mapPalette';
 import {Z_INDEXES} from './zIndexes';
 
-interface AreaNameOverlayProps {
+interface AreaNameOverlayProps extends LatLng {
   text: string;
-  position: LatLng;
 }
 
 export const AreaNameOverlay = memo(function AreaNameOverlay({
   text,
-  position,
+  lat,
+  lng,
 }: AreaNameOverlayProps) {
   const {ViewMarker} = useDevice().mapOverlays;
   const tone = useContext(DarkBaseMapContext) ? 'dark' : 'light';
   return (
     <ViewMarker
       key={`${tone}:${text}`}
-      position={position}
+      position={{lat, lng}}
       zIndex={Z_INDEXES.label}>
       <Text aria-hidden allowFontScaling={false} style={styles[tone]}>
         {text}

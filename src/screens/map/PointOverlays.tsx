@@ -40,7 +40,7 @@ export const PointOverlays = memo(function PointOverlays({
         />
       ))}
       {labels.map(({pointId, text, position}) => (
-        <AreaNameOverlay key={pointId} text={text} position={position} />
+        <AreaNameOverlay key={pointId} {...position} text={text} />
       ))}
       {spots.map(({point, position, isInsideArea}) => (
         <SpotOverlay

@@ -31,7 +31,7 @@ export function SyncBanner({offlineDetail}: SyncBannerProps) {
   if (error) {
     return (
       <Banner
-        message={`Couldn't update the map. ${getErrorMessage(error)}`}
+        message={`Map not updated. ${getErrorMessage(error)}`}
         icon="sync-problem"
         tone="error"
         action={{label: 'Retry', onPress: syncPoints}}

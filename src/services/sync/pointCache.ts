@@ -19,10 +19,15 @@ export interface PointCacheState {
 interface CacheChange {
   storedPoints?: CachedPoint[];
   removedIds?: string[];
+  isAccessLost?: boolean;
   owners?: CachedOwner[];
 }
 
-type RemovalListener = (pointIds: string[]) => void;
+/** `isAccessLost` is true when sharing changed, and false when the points were only deleted. */
+type RemovalListener = (
+  pointIds: string[],
+  cause: {isAccessLost: boolean},
+) => void;
 
 /** Every point that the user can see: durable in SQLite, and indexed in memory. */
 export class PointCache {
@@ -98,7 +103,7 @@ export class PointCache {
         removedIds = removedIds.concat(pointIds);
         isChanged = true;
       }
-      return isChanged ? {owners, removedIds} : {};
+      return isChanged ? {owners, removedIds, isAccessLost: true} : {};
     });
   }
 
@@ -134,6 +139,7 @@ export class PointCache {
       return {
         storedPoints,
         removedIds: page.removedIds.concat(staleIds),
+        isAccessLost: staleIds.length > 0,
         owners: this.store
           .getState()
           .owners.map(other => (other === owner ? syncedOwner : other)),
@@ -180,6 +186,7 @@ export class PointCache {
   private publishChange({
     storedPoints = [],
     removedIds = [],
+    isAccessLost = false,
     owners,
   }: CacheChange): void {
     const {index} = this;
@@ -193,7 +200,9 @@ export class PointCache {
       points: arePointsChanged ? {index} : state.points,
     }));
     if (droppedIds.length > 0) {
-      this.removalListeners.forEach(listener => listener(droppedIds));
+      this.removalListeners.forEach(listener =>
+        listener(droppedIds, {isAccessLost}),
+      );
     }
   }
 }

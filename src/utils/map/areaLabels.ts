@@ -1,7 +1,12 @@
 import type {LatLng} from '../../types/geometry';
 import type {CachedPoint} from '../../types/point';
 import type {AreaPart} from './areaParts';
-import {getWorldSize} from './mercator';
+import {
+  getWorldSize,
+  projectLatLng,
+  unprojectPoint,
+  type WorldPoint,
+} from './mercator';
 
 const MAX_LABEL_LENGTH = 22;
 /** Average advance, in points, of a character of the label font. */
@@ -10,7 +15,8 @@ const WIDE_CHARACTER_WIDTH = 12;
 const FIRST_WIDE_CHARACTER = '\u2e80';
 const LABEL_HEIGHT = 16;
 /** One line of text fits a little beyond the part's largest inscribed circle. */
-const WIDTH_PER_CLEARANCE = 2.4;
+const WIDTH_PER_CLEARANCE = 2.2;
+const SPOT_RADIUS = 10;
 
 export interface AreaLabel {
   pointId: string;
@@ -18,10 +24,29 @@ export interface AreaLabel {
   position: LatLng;
 }
 
+/** Moves a label above or below the first spot that would cover it. */
+function avoidSpots(
+  position: LatLng,
+  textWidth: number,
+  spots: WorldPoint[],
+  zoom: number,
+): LatLng {
+  const {x, y} = projectLatLng(position);
+  const reachX = (textWidth / 2 + SPOT_RADIUS) / getWorldSize(zoom);
+  const reachY = (LABEL_HEIGHT / 2 + SPOT_RADIUS) / getWorldSize(zoom);
+  const spot = spots.find(
+    other => Math.abs(other.x - x) < reachX && Math.abs(other.y - y) < reachY,
+  );
+  return spot
+    ? unprojectPoint({x, y: spot.y + (spot.y < y ? reachY : -reachY)})
+    : position;
+}
+
 /** Returns the label of `area` when its name fits inside `part` at `zoom`. */
 export function fitAreaLabel(
   area: CachedPoint,
   part: AreaPart,
+  spots: WorldPoint[],
   zoom: number,
 ): AreaLabel | null {
   const characters = Array.from(area.name);
@@ -44,6 +69,10 @@ export function fitAreaLabel(
   }
   const {position, clearance} = part.getLabelAnchor();
   return clearance * WIDTH_PER_CLEARANCE >= requiredSize
-    ? {pointId: area.id, text: characters.join(''), position}
+    ? {
+        pointId: area.id,
+        text: characters.join(''),
+        position: avoidSpots(position, textWidth, spots, zoom),
+      }
     : null;
 }

@@ -8,7 +8,7 @@ import {
   splitAtAntimeridian,
 } from './bounds';
 import {clusterEntries, countMarkers, type Cluster} from './clusters';
-import {toLatLng} from './mercator';
+import {projectLatLng, toLatLng} from './mercator';
 import type {IndexEntry, PointIndex} from './pointIndex';
 
 /** The most polygons, spots, labels and clusters that the map mounts. */
@@ -165,9 +165,10 @@ export function buildScene(source: SceneSource, viewport: Viewport): Scene {
   const {drawables, clusters} = selectDrawables(source, viewport);
   const {polygons, spots} = buildShapes(source, drawables, viewport.zoom);
   const budget = clusters.length > 0 ? CLUSTERED_BUDGET : OVERLAY_BUDGET;
+  const spotPoints = spots.map(spot => projectLatLng(spot.position));
   const labels = drawables
     .map(({point, parts: [part]}) =>
-      part ? fitAreaLabel(point, part, viewport.zoom) : null,
+      part ? fitAreaLabel(point, part, spotPoints, viewport.zoom) : null,
     )
     .filter(label => label !== null)
     .slice(0, budget - polygons.length - spots.length - clusters.length);
