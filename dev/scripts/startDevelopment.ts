@@ -86,6 +86,10 @@ function printAddresses(bundlerLines: string[]): void {
     'Hedgerow is running. Ctrl-C stops it.',
     ...bundlerLines,
     `API       ${API_URL}`,
+    ...['drone', 'soil'].map(
+      name =>
+        `Layer     http://${PUBLIC_HOST}:${API_PORT}/dev/tiles/${name}/{z}/{x}/{y}.png`,
+    ),
     `Accounts  ${ACCOUNT_NAMES.map(getDemoEmail).join(', ')}`,
     `Password  ${DEMO_PASSWORD}`,
   ];

@@ -14,6 +14,7 @@ import uvloop
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.server import tiles
 from dev.server.mail_sink import MailSink
 from dev.server.openid_provider import build_provider_settings, create_provider_router
 from dev.server.services import prepare_database, prepare_redis
@@ -29,6 +30,7 @@ def create_development_app(settings: DevelopmentSettings, mail_sink: MailSink) -
     app = create_app(settings)
     browser_base_url = f"http://{settings.api_public_host}:{settings.api_port}"
     app.include_router(create_provider_router(get_base_url(settings), browser_base_url))
+    app.include_router(tiles.router)
     app.add_api_route("/dev/mail", mail_sink.list_messages, include_in_schema=False)
     # The browser preview runs on another port. A phone needs no CORS.
     app.add_middleware(

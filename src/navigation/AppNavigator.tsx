@@ -10,6 +10,7 @@ import {GroupsScreen} from '../screens/people/GroupsScreen';
 import {NewMembersScreen} from '../screens/people/NewMembersScreen';
 import {NewShareScreen} from '../screens/people/NewShareScreen';
 import {ShareSettingsScreen} from '../screens/people/ShareSettingsScreen';
+import {LayerEditorScreen} from '../screens/map/layers/LayerEditorScreen';
 import {PointEditorScreen} from '../screens/point/PointEditorScreen';
 import {AboutScreen} from '../screens/profile/AboutScreen';
 import {ChangePasswordScreen} from '../screens/profile/ChangePasswordScreen';
@@ -83,6 +84,11 @@ export function AppNavigator() {
       <Stack.Screen name="PostDetail" component={PostDetailScreen} />
       <Stack.Screen name="Drafts" component={DraftsScreen} />
       <Stack.Screen name="TrackDetail" component={TrackDetailScreen} />
+      <Stack.Screen
+        name="LayerEditor"
+        component={LayerEditorScreen}
+        options={FORM_OPTIONS}
+      />
     </Stack.Navigator>
   );
 }

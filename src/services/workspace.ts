@@ -3,6 +3,7 @@ import type {NetworkStore} from '../store/networkStore';
 import {removeUserStorageKeys} from '../store/persistedStore';
 import {openSearchScopesStore} from '../store/searchScopesStore';
 import {openSketchStore} from '../store/sketchStore';
+import {openTileSettingsStore} from '../store/tileSettingsStore';
 import {
   createAuthorizedClient,
   type ApiClient,
@@ -19,6 +20,7 @@ import {clearMediaCache} from './media/mediaCache';
 import {PostCache} from './posts/postCache';
 import {PointCache} from './sync/pointCache';
 import {PointSync} from './sync/pointSync';
+import {createTileCache} from './tiles/tileCache';
 import {openTracking} from './tracking/openTracking';
 
 interface WorkspaceOptions {
@@ -50,6 +52,8 @@ export async function openWorkspace({
   const mapStore = createMapStore(mapSettingsStore.getState().lastCamera);
   const {files, location} = device;
   const tracking = await openTracking({userId, api, database, location});
+  const tileSettingsStore = await openTileSettingsStore(userId);
+  const tileCache = createTileCache({userId, database, files});
   const fileTransfers = createFileTransfers({
     files,
     baseUrl: device.httpDefaults.baseURL,
@@ -60,9 +64,11 @@ export async function openWorkspace({
   pointCache.subscribeToRemovals(pointIds =>
     redactEditDrafts(drafts, pointIds),
   );
-  pointCache.subscribeToRemovals(() =>
-    clearMediaCache({userId, files}).catch(console.error),
-  );
+  pointCache.subscribeToRemovals((_, {isAccessLost}) => {
+    if (isAccessLost) {
+      clearMediaCache({userId, files}).catch(console.error);
+    }
+  });
   await pruneAttachmentFiles(files, userId, drafts.store.getState()).catch(
     console.error,
   );
@@ -84,6 +90,8 @@ export async function openWorkspace({
     postCache,
     mapSettingsStore,
     mapStore,
+    tileSettingsStore,
+    tileCache,
     searchScopesStore,
     sketchStore,
     tracking,
@@ -98,6 +106,7 @@ export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
 export async function purgeCachedData(workspace: Workspace): Promise<void> {
   workspace.pointSync.stop();
   await workspace.tracking.close();
+  await workspace.tileCache.close();
   await workspace.pointCache.purge();
   await workspace.queries.purge();
   await clearMediaCache(workspace);

@@ -10,7 +10,8 @@ import {
 export type MapSheet =
   | {type: 'point'; pointId: string}
   | {type: 'overlap'; pointIds: string[]}
-  | {type: 'owners'};
+  | {type: 'owners'}
+  | {type: 'layers'};
 
 export interface SearchResultMarker {
   name: string;
@@ -28,6 +29,8 @@ export interface MapState {
   searchMarker: SearchResultMarker | null;
   /** While a track is active, its panel replaces the toolbar. */
   isRecordingPanelOpen: boolean;
+  /** True for a tile layer whose server failed in the last view. */
+  hasFailedByLayerId: Record<string, boolean>;
 }
 
 export type MapStore = StoreApi<MapState>;
@@ -40,6 +43,7 @@ export function createMapStore(lastCamera: Camera | null): MapStore {
     center: null,
     searchMarker: null,
     isRecordingPanelOpen: true,
+    hasFailedByLayerId: {},
   }));
 }
 

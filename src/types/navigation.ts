@@ -59,6 +59,7 @@ export type AppRoutes = {
   Drafts: undefined;
   NewPost: NewPostParams | undefined;
   PostDetail: {postId: string};
+  LayerEditor: {layerId?: string};
   PointEditor: {pointId: string};
   TrackDetail: {trackId: string};
 };

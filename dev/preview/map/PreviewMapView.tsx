@@ -5,7 +5,8 @@ import {Z_INDEXES} from '../../../src/components/map/zIndexes';
 import type {MapViewProps} from '../../../src/services/device/types/map';
 import type {Bounds, Camera, MapInsets} from '../../../src/types/geometry';
 import {MAX_ZOOM, MIN_ZOOM} from '../../../src/utils/map/camera';
-import {BASE_PANE, createBaseMap, getBasePalette} from './baseMap';
+import {BASE_PANE, createBaseMap, WORLD_PANE} from './baseMap';
+import {getBasePalette} from './basePalettes';
 import {LeafletContext} from './leafletContext';
 
 const OVERLAY_PANE_Z_INDEX = 400;
@@ -30,6 +31,7 @@ function createMap(container: HTMLElement, isInteractive: boolean): L.Map {
     fadeAnimation: false,
     trackResize: false,
   });
+  map.createPane(WORLD_PANE).style.zIndex = String(BASE_PANE_Z_INDEX - 1);
   map.createPane(BASE_PANE).style.zIndex = String(BASE_PANE_Z_INDEX);
   for (let zIndex = 0; zIndex <= Z_INDEXES.line; zIndex++) {
     const pane = map.createPane(`shapes-${zIndex}`);

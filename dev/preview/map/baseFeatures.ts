@@ -21,6 +21,13 @@ function isOnFarm([column, row, columnCount, rowCount]: GridBlock): boolean {
   );
 }
 
+export const EXTENT = buildOutline([
+  FIRST_CELL,
+  FIRST_CELL,
+  LAST_CELL - FIRST_CELL,
+  LAST_CELL - FIRST_CELL,
+]);
+
 export const PLOTS = listRange(FIRST_CELL, LAST_CELL, 3)
   .flatMap(row => {
     const width = row % 2 === 0 ? 3 : 4;

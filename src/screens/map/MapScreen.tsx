@@ -6,6 +6,8 @@ import {createThemedStyles} from '../../styles/themeContext';
 import {DraftsBanner} from '../drafts/DraftsBanner';
 import {MapSearchBar} from '../search/MapSearchBar';
 import {EmptyMapNotice} from './EmptyMapNotice';
+import {LayersButton} from './layers/LayersButton';
+import {TileFailureBanner} from './layers/TileNotices';
 import {MapBottomBar, MapTopBar} from './MapBars';
 import {MapSheets} from './MapSheets';
 import {MapToolbar} from './MapToolbar';
@@ -47,6 +49,7 @@ export function MapScreen() {
             hasActiveTrack ? 'your track is saved on this phone' : undefined
           }
         />
+        <TileFailureBanner />
         <DraftsBanner style={shadows.card} />
         {!sketch && <AddPointButton />}
       </MapTopBar>
@@ -58,6 +61,7 @@ export function MapScreen() {
             <AccuracyPill />
             <EmptyMapNotice />
             <MapToolbar>
+              <LayersButton />
               <OwnersButton />
               <LocateButton />
               <TrackButton />

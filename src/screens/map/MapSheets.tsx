@@ -3,6 +3,7 @@ import {useMapActions, useMapState} from '../../hooks/useMap';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {selectPointId} from '../../store/mapStore';
 import {PointSheet} from '../point/PointSheet';
+import {LayersSheet} from './layers/LayersSheet';
 import {OverlapSheet} from './OverlapSheet';
 import {OwnersSheet} from './owners/OwnersSheet';
 import {MAP_SHEET_SNAP_POINTS} from './useMapLayout';
@@ -40,6 +41,8 @@ export function MapSheets() {
       return <OverlapSheet pointIds={sheet.pointIds} onClose={closeSheet} />;
     case 'owners':
       return <OwnersSheet onClose={closeSheet} />;
+    case 'layers':
+      return <LayersSheet onClose={closeSheet} />;
     case undefined:
       return null;
   }

@@ -1,8 +1,11 @@
 import type {ReactNode} from 'react';
 import {MapCanvas} from '../../components/map/MapCanvas';
+import {useBaseMapType} from '../../hooks/useTileLayers';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {MapInsets, Viewport} from '../../types/geometry';
 import {MIN_ZOOM} from '../../utils/map/camera';
+import {TileAttribution} from './layers/TileNotices';
+import {TileOverlays} from './layers/TileOverlays';
 import {PointOverlays} from './PointOverlays';
 import {useCameraTarget} from './useCameraTarget';
 import {useMapTap} from './useMapTap';
@@ -18,7 +21,7 @@ interface PointMapProps {
   children?: ReactNode;
 }
 
-/** The Map tab's map: the cached points, their selection and the remembered camera. */
+/** The Map tab's map: the tile layers, the cached points, their selection and the remembered camera. */
 export function PointMap({
   insets,
   isSelectable = true,
@@ -26,6 +29,7 @@ export function PointMap({
   children,
 }: PointMapProps) {
   const {mapStore, mapSettingsStore} = useWorkspace();
+  const baseMapType = useBaseMapType();
   const target = useCameraTarget();
   const sceneContext = useScene();
   const handleTap = useMapTap(sceneContext);
@@ -40,15 +44,20 @@ export function PointMap({
   }
 
   return (
-    <MapCanvas
-      target={target}
-      insets={insets}
-      centerContent={centerContent}
-      onPress={isSelectable ? handleTap : undefined}
-      onCenterChange={center => mapStore.setState({center})}
-      onViewportChange={handleViewportChange}>
-      {sceneContext && <PointOverlays context={sceneContext} />}
-      {children}
-    </MapCanvas>
+    <>
+      <MapCanvas
+        target={target}
+        insets={insets}
+        baseMapType={baseMapType}
+        centerContent={centerContent}
+        onPress={isSelectable ? handleTap : undefined}
+        onCenterChange={center => mapStore.setState({center})}
+        onViewportChange={handleViewportChange}>
+        <TileOverlays />
+        {sceneContext && <PointOverlays context={sceneContext} />}
+        {children}
+      </MapCanvas>
+      <TileAttribution bottom={insets.bottom} />
+    </>
   );
 }

@@ -6,12 +6,14 @@ import type {AppScreenProps} from '../../types/navigation';
 import {AccountSection} from './settings/AccountSection';
 import {DisplaySection} from './settings/DisplaySection';
 import {SearchSection} from './settings/SearchSection';
+import {StorageSection} from './settings/StorageSection';
 
 export function SettingsScreen({navigation}: AppScreenProps<'Settings'>) {
   return (
     <ScrollScreen header={<DetailHeader title="Settings" />}>
       <DisplaySection />
       <SearchSection />
+      <StorageSection />
       <AccountSection />
       <RowGroup>
         <ListRow

@@ -22,6 +22,10 @@ const MESSAGES: Record<string, string> = {
   state_conflict: 'This has changed since you opened it. Check it again.',
   validation_failed: "Something you entered isn't valid. Check it and retry.",
   file_rejected: "A file can't be sent. Remove or replace the marked one.",
+  tile_server_failed: "The layer's server didn't send its tiles.",
+  tile_invalid: "The layer's address didn't return a map image.",
+  tile_storage_full:
+    'Saved tiles have filled their space. Clear them in Settings to save more.',
   payload_too_large: 'This is too large to send.',
 };
 

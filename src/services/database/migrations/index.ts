@@ -1,5 +1,6 @@
 import {createDrafts} from './createDrafts';
 import {createPoints} from './createPoints';
+import {createTiles} from './createTiles';
 import {createTracks} from './createTracks';
 
 export interface Migration {
@@ -12,4 +13,5 @@ export const MIGRATIONS: Migration[] = [
   createDrafts,
   createPoints,
   createTracks,
+  createTiles,
 ];
