@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import Connection, bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from hedgerow.auth.models import RefreshTokenRecord, TokenFamilyRecord
@@ -67,8 +67,8 @@ def rotate_tokens(session: Session, settings: Settings, refresh_token: str) -> T
     return _issue_tokens(session, settings, family)
 
 
-def require_active_family(session: Session, claims: TokenClaims) -> None:
-    if not session.connection().scalar(FAMILY_EXISTS, {"family_id": claims.family_id}):
+def require_active_family(connection: Connection, claims: TokenClaims) -> None:
+    if not connection.scalar(FAMILY_EXISTS, {"family_id": claims.family_id}):
         raise TokenInvalidError("The access token is revoked.")
 
 

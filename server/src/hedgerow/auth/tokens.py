@@ -5,9 +5,11 @@ import secrets
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from enum import StrEnum
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from hedgerow.core.errors import TokenInvalidError
 from hedgerow.core.settings import Settings
@@ -29,8 +31,9 @@ class TokenClaims:
     expires_at: datetime
 
 
-def _load_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.jwt_secret.get_secret_value(), ALGORITHM)
+@cache
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
 
 
 def encode_token(settings: Settings, kind: TokenKind, claims: TokenClaims) -> str:
@@ -41,12 +44,12 @@ def encode_token(settings: Settings, kind: TokenKind, claims: TokenClaims) -> st
         "exp": claims.expires_at,
         "jti": secrets.token_urlsafe(16),
     }
-    return jwt.encode(payload, _load_key(settings), ALGORITHM)
+    return jwt.encode(payload, _load_key(settings.jwt_secret), ALGORITHM)
 
 
 def decode_token(settings: Settings, kind: TokenKind, token: str) -> TokenClaims:
     try:
-        payload = jwt.decode(token, _load_key(settings), [ALGORITHM], audience=kind)
+        payload = jwt.decode(token, _load_key(settings.jwt_secret), [ALGORITHM], audience=kind)
     except jwt.InvalidTokenError:
         raise TokenInvalidError(f"The {kind} token is invalid or expired.") from None
     expires_at = datetime.fromtimestamp(payload["exp"], UTC)

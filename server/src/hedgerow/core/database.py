@@ -9,19 +9,27 @@ logger = logging.getLogger(__name__)
 POOL_SIZE = 16
 # Reserved for short transactions outside `DatabaseSession`, such as those of uploads and sockets.
 POOL_OVERFLOW = 8
+# Shorter than the idle timeouts of MySQL and of common network proxies.
+CONNECTION_LIFETIME_SECONDS = 240
+MAX_GROUP_CONCAT_BYTES = 16 * 1024 * 1024
 AFTER_COMMIT_KEY = "after_commit"
 
 
-def create_database_engine(database_url: str) -> Engine:
-    # With READ COMMITTED, a statement that follows a row lock sees the previous holder's writes.
+def create_database_engine(database_url: str, isolation_level: str = "READ COMMITTED") -> Engine:
+    """With READ COMMITTED, a statement after a row lock sees the previous holder's writes."""
     return create_engine(
         database_url,
-        isolation_level="READ COMMITTED",
+        isolation_level=isolation_level,
+        skip_autocommit_rollback=True,
         pool_size=POOL_SIZE,
         max_overflow=POOL_OVERFLOW,
-        pool_pre_ping=True,
+        pool_recycle=CONNECTION_LIFETIME_SECONDS,
         hide_parameters=True,
-        connect_args={"charset": "utf8mb4", "connect_timeout": 5},
+        connect_args={
+            "charset": "utf8mb4",
+            "connect_timeout": 5,
+            "init_command": f"SET group_concat_max_len = {MAX_GROUP_CONCAT_BYTES}",
+        },
     )
 
 

@@ -22,6 +22,8 @@ class Resources:
     def __init__(self, settings: Settings) -> None:
         self.settings = settings
         self.engine = create_database_engine(settings.database_url)
+        # For reads that need no transaction, and so no round trip to end one.
+        self.read_engine = create_database_engine(settings.database_url, "AUTOCOMMIT")
         self.redis = Redis.from_url(settings.redis_url, **REDIS_TIMEOUTS)
         self.rate_limiter = FixedWindowRateLimiter(
             RedisStorage(
@@ -46,6 +48,7 @@ class Resources:
         self.celery.close()
         self.redis.close()
         self.engine.dispose()
+        self.read_engine.dispose()
 
 
 def get_session_resources(session: Session) -> Resources:

@@ -2,8 +2,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from hedgerow.auth.dependencies import CurrentUserId
-from hedgerow.core.dependencies import DatabaseSession
+from hedgerow.auth.dependencies import AccessClaims, CurrentUserId, open_read_connection
+from hedgerow.core.dependencies import AppResources, DatabaseSession
 from hedgerow.core.responses import EncodedJsonResponse
 from hedgerow.sync import service
 from hedgerow.sync.schemas import OwnerList, SyncPage
@@ -19,7 +19,9 @@ def list_owners(session: DatabaseSession, user_id: CurrentUserId) -> OwnerList:
 
 @router.get("/{owner_id}/points", response_model=SyncPage)
 def sync_points(
-    session: DatabaseSession, user_id: CurrentUserId, owner_id: UUID, cursor: str | None = None
+    resources: AppResources, claims: AccessClaims, owner_id: UUID, cursor: str | None = None
 ) -> Response:
     """Return the owner's changes since `cursor`, or every visible point without one."""
-    return EncodedJsonResponse(service.read_sync_page(session, user_id, owner_id, cursor))
+    with open_read_connection(resources, claims) as connection:
+        page = service.read_sync_page(connection, claims.user_id, owner_id, cursor)
+    return EncodedJsonResponse(page)

@@ -7,7 +7,7 @@ from itertools import groupby
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import Connection, Row, bindparam, select
 from sqlalchemy.orm import Session
 
 from hedgerow.access.roles import ROLE_RANKS, Role, get_highest_role
@@ -63,9 +63,9 @@ def list_scopes(session: Session, user_id: UUID) -> list[SyncScope]:
     return [_build_scope(list(rows)) for _, rows in groupby(grants, lambda row: row.owner_id)]
 
 
-def get_scope(session: Session, user_id: UUID, owner_id: UUID) -> SyncScope:
+def get_scope(connection: Connection, user_id: UUID, owner_id: UUID) -> SyncScope:
     parameters = {"user_id": user_id, "owner_id": owner_id}
-    grants = session.connection().execute(OWNER_GRANTS, parameters).all()
+    grants = connection.execute(OWNER_GRANTS, parameters).all()
     if not grants:
         raise NotFoundError(f"Owner {owner_id} does not exist.")
     return _build_scope(grants)
