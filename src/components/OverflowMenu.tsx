@@ -1,6 +1,11 @@
-import {useRef} from 'react';
-import {View} from 'react-native';
-import {Menu, MenuOptions, MenuTrigger} from 'react-native-popup-menu';
+import {useRef, useState} from 'react';
+import {View, type LayoutRectangle} from 'react-native';
+import {
+  Menu,
+  MenuOptions,
+  MenuTrigger,
+  renderers,
+} from 'react-native-popup-menu';
 import {radius, shadows, spacing} from '../styles/theme';
 import {createThemedStyles} from '../styles/themeContext';
 import type {IconName} from './Icon';
@@ -19,21 +24,45 @@ interface OverflowMenuProps {
   actions: MenuAction[];
 }
 
+interface AnchoredPopupProps {
+  anchor: LayoutRectangle | null;
+  layouts: object;
+}
+
+/** Opens at `anchor`, the button's position in the window, which includes a sheet's translation. */
+function AnchoredPopup({anchor, layouts, ...props}: AnchoredPopupProps) {
+  const popupProps = {
+    ...props,
+    layouts: anchor ? {...layouts, triggerLayout: anchor} : layouts,
+  };
+  return <renderers.ContextMenu {...popupProps} />;
+}
+
 /** The three-dot menu. Renders nothing when `actions` is empty. */
 export function OverflowMenu({accessibilityLabel, actions}: OverflowMenuProps) {
   const styles = useStyles();
   const menu = useRef<Menu>(null);
+  const button = useRef<View>(null);
+  const [anchor, setAnchor] = useState<LayoutRectangle | null>(null);
+
+  function openMenu(): void {
+    button.current?.measureInWindow((x, y, width, height) =>
+      setAnchor({x, y, width, height}),
+    );
+    menu.current?.open();
+  }
+
   if (actions.length === 0) {
     return null;
   }
   return (
-    <View>
+    <View ref={button} collapsable={false}>
       <IconButton
         icon="more-vert"
         accessibilityLabel={accessibilityLabel}
-        onPress={() => menu.current?.open()}
+        onPress={openMenu}
       />
-      <Menu ref={menu}>
+      <Menu ref={menu} renderer={AnchoredPopup} rendererProps={{anchor}}>
         <MenuTrigger disabled />
         <MenuOptions customStyles={{optionsContainer: styles.popup}}>
           {actions.map(({label, icon, isDestructive, onPress}) => (

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../styles/theme';
+import {BAR_MAX_FONT_SCALE, spacing} from '../styles/theme';
 import {AppText} from './AppText';
 
 interface StatRowProps {
   stats: {label: string; value: string}[];
-  /** Live figures are large, left-aligned and below their label. */
+  /** Live figures are large at every text size, left-aligned and below their label. */
   variant?: 'summary' | 'live';
 }
 
@@ -17,10 +17,17 @@ export function StatRow({stats, variant = 'summary'}: StatRowProps) {
           accessible
           aria-label={`${label}: ${value}`}
           style={[styles.stat, styles[variant]]}>
-          <AppText variant={variant === 'live' ? 'figure' : 'sheetTitle'}>
+          <AppText
+            variant={variant === 'live' ? 'figure' : 'sheetTitle'}
+            maxFontSizeMultiplier={variant === 'live' ? 1 : undefined}>
             {value}
           </AppText>
-          <AppText variant="label" color="textSecondary">
+          <AppText
+            variant="label"
+            color="textSecondary"
+            maxFontSizeMultiplier={
+              variant === 'live' ? BAR_MAX_FONT_SCALE : undefined
+            }>
             {label}
           </AppText>
         </View>

@@ -11,6 +11,7 @@ import {useMapState} from '../../../hooks/useMap';
 import {useSketchActions, useSketchState} from '../../../hooks/useSketch';
 import {useSketchSaving} from '../../../hooks/useSketchSaving';
 import type {Sketch} from '../../../store/sketchStore';
+import {BAR_MAX_FONT_SCALE} from '../../../styles/theme';
 import {MAX_POINT_NAME_LENGTH} from '../../../utils/pointRules';
 import {findCrossing} from '../../../utils/sketch/crossing';
 import {MIN_RING_VERTEX_COUNT} from '../../../utils/sketch/outline';
@@ -96,7 +97,10 @@ export function SketchPanel({sketch}: {sketch: Sketch}) {
           message="The outline crosses itself at the pin. Move or remove a corner next to it."
         />
       ) : (
-        <AppText variant="label" color="textSecondary">
+        <AppText
+          variant="label"
+          color="textSecondary"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {HINTS[tool]}
         </AppText>
       )}
