@@ -67,12 +67,12 @@ test('sending a post', async ({openApp}) => {
   await setLocationMode(page, 'allowed');
   await getButton(page, 'New post').click();
   await fillPost(page);
-  await page.getByText('Vale Agronomy will see').waitFor();
+  await page.getByText('Visible to Oak Farm and Vale Agronomy').waitFor();
   await captureState(page, 'composer/area');
 
   await chooseNewSpot(page);
   await page.getByRole('switch').click();
-  await page.getByText('Oak Farm will see').scrollIntoViewIfNeeded();
+  await page.getByText('Visible to Oak Farm').scrollIntoViewIfNeeded();
   await captureState(page, 'composer/new-spot');
 
   await failRequests(page, 'POST /posts', {

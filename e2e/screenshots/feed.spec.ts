@@ -89,7 +89,7 @@ test('post with long names, which is then deleted', async ({openApp}) => {
   await captureState(page, 'feed/long-names');
 
   await getButton(page, 'Comment, 0 comments').click();
-  await page.getByText('No comments yet').waitFor();
+  await page.getByText('No comments yet').scrollIntoViewIfNeeded();
   await captureState(page, 'feed/post-no-comments');
 
   await failRequests(page, 'GET /posts/*/comments');

@@ -1,4 +1,4 @@
-import {useMutation} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {randomUUID} from 'expo-crypto';
 import {useState} from 'react';
 import {ApiError, hasErrorCode} from '../services/api/apiError';
@@ -8,6 +8,7 @@ import type {Post, PostCreate} from '../types/post';
 import {FIELD_ZOOM} from '../utils/map/camera';
 import {replaceAttachment} from '../utils/mediaItems';
 import {findCaptionError} from '../utils/postRules';
+import {buildQueryKey} from './queryKeys';
 import {useAttachmentUpload} from './useAttachmentUpload';
 import {useDiscardDraft} from './useDiscardDraft';
 import {useMapActions} from './useMap';
@@ -40,7 +41,13 @@ export function usePostComposer(params: NewPostParams, onPosted: () => void) {
   const discardDraft = useDiscardDraft();
   const upload = useAttachmentUpload();
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const sending = useMutation({mutationFn: sendDraft, onSuccess: finishPost});
+  const queryClient = useQueryClient();
+  const mutationKey = buildQueryKey('sendPost', draft.id);
+  const sending = useMutation({
+    mutationKey,
+    mutationFn: sendDraft,
+    onSuccess: finishPost,
+  });
   const choice = usePostTarget(draft.target, target => {
     updateDraft({target});
     if (sending.isError) {
@@ -127,7 +134,9 @@ export function usePostComposer(params: NewPostParams, onPosted: () => void) {
 
   function submitPost(): void {
     setHasSubmitted(true);
-    if (isValid || draft.sentBody) {
+    // Unlike `isPending`, this also sees a tap that came before the last render.
+    const isSending = queryClient.isMutating({mutationKey}) > 0;
+    if (!isSending && (isValid || draft.sentBody)) {
       sending.mutate(undefined, {onSuccess: post => post && onPosted()});
     }
   }

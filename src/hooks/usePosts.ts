@@ -16,13 +16,15 @@ import {
 import {postKeys} from '../services/posts/postKeys';
 import {showErrorToast, showToast} from '../services/toast';
 import {listItems, type PostPage} from '../utils/postPages';
-import {buildQueryKey} from './queryKeys';
 import {CURSOR_PAGING} from './cursorPaging';
+import {buildQueryKey} from './queryKeys';
+import {useIsOnline} from './useRuntime';
 import {useWorkspace} from './useWorkspace';
 
 export function useFeed() {
   const {api} = useWorkspace();
   const client = useQueryClient();
+  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const query = useInfiniteQuery({
     ...CURSOR_PAGING,
@@ -32,18 +34,16 @@ export function useFeed() {
     meta: {isPersisted: true},
   });
 
-  /** Replaces all pages with a new first page. After a failure the cached pages stay. */
+  /** Fetches only the first page again. Offline, every cached page stays. */
   async function refreshFeed(): Promise<void> {
     setIsRefreshing(true);
-    try {
-      await client.cancelQueries({queryKey: postKeys.feed});
-      client.setQueryData<InfiniteData<PostPage>>(postKeys.feed, {
-        pages: [await fetchFeed(api)],
-        pageParams: [null],
-      });
-    } catch (error) {
-      showErrorToast(error, refreshFeed);
+    if (isOnline) {
+      client.setQueryData<InfiniteData<PostPage>>(
+        postKeys.feed,
+        list => list && {pages: list.pages.slice(0, 1), pageParams: [null]},
+      );
     }
+    await query.refetch();
     setIsRefreshing(false);
   }
 
@@ -96,7 +96,7 @@ export function usePostAudience(pointId: string | null) {
     queryKey: buildQueryKey('postAudience', pointId),
     queryFn: () => fetchPostAudience(api, pointId),
     select: audience => audience.users,
-    staleTime: 0,
-    meta: {isPersisted: pointId === null},
+    // An outdated list could name too few people.
+    gcTime: 0,
   });
 }

@@ -1,4 +1,3 @@
-import type {UserSummary} from '../types/api';
 import type {PostDraft} from '../types/draft';
 import type {MediaKind} from '../types/media';
 import {MEDIA_NOUNS} from './mediaRules';
@@ -25,11 +24,6 @@ export function describeMedia(items: {kind: MediaKind}[]): string {
     .filter(kind => items.some(item => item.kind === kind))
     .map(kind => `${MEDIA_NOUNS[kind]}${plural}`);
   return `${items.length} ${nouns.join(' and ') || 'photos'}`;
-}
-
-/** Returns the author to show. The API's null means that the account was deleted. */
-export function resolveAuthor(author: UserSummary | null): UserSummary {
-  return author ?? {id: '', displayName: 'Former member', avatarMediaId: null};
 }
 
 /** Returns "A, B and C", or "A, B and 4 others" when there are more than `maxCount` names. */

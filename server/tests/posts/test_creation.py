@@ -1,10 +1,9 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 
 from tests.factories import create_point, generate_id, read_error, read_field_errors, read_json
 from tests.media.samples import upload_document, upload_photo
 from tests.posts.factories import build_post, create_post, list_feed_ids, list_own_points
+from tests.processes import run_in_parallel
 
 REPEATED_ID = "00000000-0000-4000-8000-000000000001"
 
@@ -41,8 +40,7 @@ def test_retry_returns_the_same_post_and_spot(user):
 def test_parallel_retries_create_one_post_and_one_spot(user):
     body = build_post(user)
 
-    with ThreadPoolExecutor() as executor:
-        responses = list(executor.map(lambda _: user.post("/posts", json=body), range(4)))
+    responses = run_in_parallel([lambda: user.post("/posts", json=body)] * 4)
 
     assert [response.status_code for response in responses] == [201] * 4
     assert list_feed_ids(user) == [body["id"]]

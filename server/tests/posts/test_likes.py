@@ -1,9 +1,8 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 
 from tests.factories import read_json
 from tests.posts.factories import create_post, get_post
+from tests.processes import run_in_parallel
 
 
 @pytest.fixture
@@ -24,8 +23,7 @@ def test_like_counts_for_everyone_and_is_marked_for_its_user(team, post):
 
 
 def test_parallel_likes_of_one_user_count_once(team, post):
-    with ThreadPoolExecutor() as executor:
-        list(executor.map(lambda _: team.viewer.put(f"/posts/{post['id']}/like"), range(5)))
+    run_in_parallel([lambda: team.viewer.put(f"/posts/{post['id']}/like")] * 5)
 
     assert get_like_state(team.viewer, post) == (1, True)
 

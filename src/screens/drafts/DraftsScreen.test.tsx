@@ -74,7 +74,7 @@ test('a draft whose point was deleted keeps its content and asks for another tar
   await workspace.pointSync.syncPoints();
   await pressButton('Review');
   await pressButton(/Needs another point/);
-  await screen.findByText(/choose another place/);
+  await screen.findByText(/Choose another place/);
   await chooseNewSpot();
   await pressButton('Post');
 

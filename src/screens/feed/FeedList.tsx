@@ -13,15 +13,16 @@ import {PostSkeleton} from './PostSkeleton';
 
 interface FeedListProps {
   feed: ReturnType<typeof useFeed>;
-  posts: Post[];
-  emptyState: ReactElement;
+  /** Shown while there are no posts to list. */
+  placeholder: ReactElement;
 }
 
 /** Within this distance from the top, a new post scrolls into view. Further down, nothing moves. */
 const POSITION_OPTIONS = {autoscrollToTopThreshold: 80};
 
-export function FeedList({feed, posts, emptyState}: FeedListProps) {
+export function FeedList({feed, placeholder}: FeedListProps) {
   const {query, isRefreshing, refreshFeed} = feed;
+  const posts = query.data ?? [];
   const {colors} = useTheme();
   const account = useAccount();
   const list = useRef<FlashListRef<Post>>(null);
@@ -67,7 +68,7 @@ export function FeedList({feed, posts, emptyState}: FeedListProps) {
         />
       }
       contentContainerStyle={styles.content}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={placeholder}
       ListFooterComponent={<View style={styles.item}>{footer}</View>}
     />
   );

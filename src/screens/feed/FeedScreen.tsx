@@ -61,11 +61,14 @@ export function FeedScreen() {
         )}
         <DraftsBanner />
       </View>
-      <QueryContent query={query} skeleton={skeleton}>
-        {posts => (
-          <FeedList feed={feed} posts={posts} emptyState={emptyState} />
-        )}
-      </QueryContent>
+      <FeedList
+        feed={feed}
+        placeholder={
+          <QueryContent query={query} skeleton={skeleton}>
+            {() => emptyState}
+          </QueryContent>
+        }
+      />
     </Screen>
   );
 }

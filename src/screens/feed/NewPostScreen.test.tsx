@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {loadMap, panMap} from '../../../dev/testing/map';
 import {
   addPhotos,
@@ -21,7 +21,7 @@ test('the editable area around the user is preselected, and its audience is name
   await pressButton('New post');
 
   await screen.findByRole('radio', {name: /Long Meadow/, checked: true});
-  await screen.findByText('Oak Farm and Vera will see this post.');
+  await screen.findByText('Visible to Oak Farm and Vera');
   await addPhotos(device);
   await enterText('Caption', 'Slugs');
 
@@ -36,7 +36,7 @@ test("a new spot in another owner's area is private until it is shared", async (
   await addPhotos(device);
   expect(screen.queryByRole('radio', {checked: true})).toBeNull();
   await chooseNewSpot();
-  await screen.findByText('Only you will see this post.');
+  await screen.findByText('Visible to you only');
 
   fireEvent(
     screen.getByLabelText('Share this spot with Oak Farm'),
@@ -44,7 +44,7 @@ test("a new spot in another owner's area is private until it is shared", async (
     true,
   );
 
-  await screen.findByText('Oak Farm will see this post.');
+  await screen.findByText('Visible to Oak Farm');
   expect(await submitPost(owner)).toMatchObject([{pointName: 'Post spot'}]);
 });
 
@@ -74,6 +74,23 @@ test('a post without media or a target is not sent', async () => {
   await screen.findByText('Add at least one photo or video.');
   expect(screen.getByText('Choose where this post belongs.')).toBeOnTheScreen();
   expect(backend.switches.countRequests('POST /posts')).toBe(0);
+});
+
+test('a double tap on Post sends one post', async () => {
+  const {owner, openApp} = await createPostTeam();
+  const {device, workspace} = await openApp(owner, true);
+  await pressButton('New post');
+  await addPhotos(device);
+  const button = screen.getByRole('button', {name: 'Post'});
+
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await screen.findByText('Posted');
+  await waitFor(() => expect(workspace.queries.client.isMutating()).toBe(0));
+  expect((await fetchFeed(owner.api)).items).toHaveLength(1);
 });
 
 test('a retry after a lost response and a restart makes one post and one spot', async () => {

@@ -99,3 +99,13 @@ test('an open post that is deleted says so', async () => {
 
   expect(await screen.findByText('Post not available')).toBeOnTheScreen();
 });
+
+test('deleting my open post returns to the feed', async () => {
+  const team = await createPostTeam();
+  await openPost(team, await seedPost(team.viewer));
+
+  await chooseMenuAction('Post options', 'Delete post');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No posts')).toBeOnTheScreen();
+});

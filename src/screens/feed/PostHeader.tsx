@@ -5,9 +5,11 @@ import {OverflowMenu, type MenuAction} from '../../components/OverflowMenu';
 import {useDialogs} from '../../hooks/useDialogs';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useDeletePost} from '../../hooks/usePosts';
+import {useTimeAgo} from '../../hooks/useTimeAgo';
 import {spacing} from '../../styles/theme';
 import type {Post} from '../../types/post';
-import {describeMedia, resolveAuthor} from '../../utils/postRules';
+import {resolveAuthor} from '../../utils/authors';
+import {describeMedia} from '../../utils/postRules';
 import {capitalizeText} from '../../utils/text';
 import {usePostPoint} from './usePostPoint';
 
@@ -17,7 +19,8 @@ interface PostHeaderProps {
 }
 
 export function PostHeader({post, onDeleted}: PostHeaderProps) {
-  const {formatTimeAgo, formatCount} = useFormatters();
+  const {formatCount} = useFormatters();
+  const timeAgo = useTimeAgo(post.createdAt);
   const {confirmAction} = useDialogs();
   const {pointName, showOnMap} = usePostPoint(post);
   const deletion = useDeletePost();
@@ -31,7 +34,7 @@ export function PostHeader({post, onDeleted}: PostHeaderProps) {
         : '';
     const isConfirmed = await confirmAction({
       title: 'Delete this post?',
-      message: `Its ${media}${comments} will be deleted for everyone. “${pointName}” stays on the map.`,
+      message: `The post, with ${media}${comments}, will be deleted for everyone. “${pointName}” stays on the map.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -59,7 +62,7 @@ export function PostHeader({post, onDeleted}: PostHeaderProps) {
           {author.displayName}
         </AppText>
         <AppText variant="label" color="textSecondary">
-          {capitalizeText(formatTimeAgo(post.createdAt))}
+          {capitalizeText(timeAgo)}
         </AppText>
       </View>
       <OverflowMenu accessibilityLabel="Post options" actions={actions} />

@@ -2,16 +2,19 @@ import {ListRow} from '../../components/ListRow';
 import {MediaImage} from '../../components/media/MediaImage';
 import {VideoBadge} from '../../components/media/VideoBadge';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useTimeAgo} from '../../hooks/useTimeAgo';
 import type {Post} from '../../types/post';
-import {describeMedia, resolveAuthor} from '../../utils/postRules';
+import {resolveAuthor} from '../../utils/authors';
+import {describeMedia} from '../../utils/postRules';
 import {RowThumbnail} from './RowThumbnail';
 
 export function PostRow({post, onPress}: {post: Post; onPress(): void}) {
-  const {formatTimeAgo, formatCount} = useFormatters();
+  const {formatCount} = useFormatters();
+  const timeAgo = useTimeAgo(post.createdAt);
   const [cover] = post.media;
   const details = [
     resolveAuthor(post.author).displayName,
-    formatTimeAgo(post.createdAt),
+    timeAgo,
     post.commentCount > 0 && formatCount(post.commentCount, 'comment'),
   ];
   return (

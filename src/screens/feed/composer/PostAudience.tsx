@@ -5,7 +5,6 @@ import {useOwner} from '../../../hooks/usePoints';
 import {usePostAudience} from '../../../hooks/usePosts';
 import type {PostTargetChoice} from '../../../hooks/usePostTarget';
 import {joinNames} from '../../../utils/postRules';
-import {capitalizeText} from '../../../utils/text';
 
 const MAX_NAME_COUNT = 4;
 
@@ -26,13 +25,11 @@ export function PostAudience({choice}: {choice: PostTargetChoice}) {
   function describeAudience(): string {
     if (users) {
       const maxCount = isExpanded ? names.length : MAX_NAME_COUNT;
-      return names.length > 0 ? joinNames(names, maxCount) : 'Only you';
+      return names.length > 0 ? joinNames(names, maxCount) : 'you only';
     }
     return pointOwner && pointOwner.id !== account.id
       ? `${pointOwner.displayName} and everyone they share this point with`
-      : capitalizeText(
-          joinNames([...names, 'everyone you share this point with']),
-        );
+      : joinNames([...names, 'everyone you share this point with']);
   }
 
   const isShortened = names.length > MAX_NAME_COUNT && !isExpanded;
@@ -40,7 +37,7 @@ export function PostAudience({choice}: {choice: PostTargetChoice}) {
     <Banner
       icon={users && names.length === 0 ? 'lock-outline' : 'visibility'}
       tone="accent"
-      message={`${describeAudience()} will see this post.`}
+      message={`Visible to ${describeAudience()}`}
       action={
         isShortened
           ? {label: 'Show all', onPress: () => setIsExpanded(true)}

@@ -8,7 +8,7 @@ import {ApiError, hasErrorCode} from '../../../services/api/apiError';
 import {spacing} from '../../../styles/theme';
 
 const LOST_POINT_MESSAGE =
-  "You can't post on the point you chose any more. Your photos and caption are kept; choose another place.";
+  "You can't post on that point any more. Choose another place below.";
 
 function findProblem({draft, choice, errors, sendError}: PostComposer) {
   if (draft.sentBody) {
@@ -38,7 +38,7 @@ function StatusBanner({composer}: {composer: PostComposer}) {
   }
   if (!isOnline) {
     const detail = isBlockedOffline
-      ? 'not sent. This post is kept as a draft; send it when you have signal.'
+      ? 'not sent. Kept as a draft until you have signal.'
       : 'this post is kept as a draft';
     return <OfflineBanner detail={detail} />;
   }

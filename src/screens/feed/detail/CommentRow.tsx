@@ -5,14 +5,14 @@ import {OverflowMenu} from '../../../components/OverflowMenu';
 import {useAccount} from '../../../hooks/useAccount';
 import {useDeleteComment} from '../../../hooks/useComments';
 import {useDialogs} from '../../../hooks/useDialogs';
-import {useFormatters} from '../../../hooks/useFormatters';
+import {useTimeAgo} from '../../../hooks/useTimeAgo';
 import {spacing} from '../../../styles/theme';
 import type {Comment, Post} from '../../../types/post';
-import {resolveAuthor} from '../../../utils/postRules';
+import {resolveAuthor} from '../../../utils/authors';
 
 export function CommentRow({comment, post}: {comment: Comment; post: Post}) {
   const account = useAccount();
-  const {formatTimeAgo} = useFormatters();
+  const timeAgo = useTimeAgo(comment.createdAt);
   const {confirmAction} = useDialogs();
   const deletion = useDeleteComment(post.id);
   const author = resolveAuthor(comment.author);
@@ -37,7 +37,7 @@ export function CommentRow({comment, post}: {comment: Comment; post: Post}) {
         <AppText variant="labelStrong">
           {author.displayName}
           <AppText variant="label" color="textSecondary" style={styles.time}>
-            {` · ${formatTimeAgo(comment.createdAt)}`}
+            {` · ${timeAgo}`}
           </AppText>
         </AppText>
         <AppText selectable>{comment.body}</AppText>
