@@ -1,33 +1,20 @@
 import {isMatch} from 'date-fns/isMatch';
-import {Geodesic} from 'geographiclib-geodesic';
 import type {
   Point,
   PointCreate,
   PointField,
   PointUpdate,
 } from '../../src/types/api';
+import {createOutline, measureOutline} from '../../src/utils/sketch/outline';
 import {createValidationError} from './errors';
 import {parseText} from './validation';
 
 const DECIMAL_PATTERN = /^-?\d{1,18}(\.\d{1,9}0*)?$/;
 
-function measureRing(ring: number[][]): number {
-  const polygon = Geodesic.WGS84.Polygon(false);
-  ring.forEach(([lng, lat]) => polygon.AddPoint(lat!, lng!));
-  return Math.abs(polygon.Compute(false, true).area!);
-}
-
 function measureGeometry(geometry: Point['geometry']): number | null {
-  if (geometry.type === 'Point') {
-    return null;
-  }
-  const polygons =
-    geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
-  return polygons
-    .flatMap(rings =>
-      rings.map((ring, index) => measureRing(ring) * (index === 0 ? 1 : -1)),
-    )
-    .reduce((sum, areaM2) => sum + areaM2, 0);
+  return geometry.type === 'Point'
+    ? null
+    : measureOutline(createOutline(geometry)).areaM2;
 }
 
 function parseValue(path: string, {type, value}: PointField) {
