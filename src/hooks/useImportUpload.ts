@@ -4,8 +4,8 @@ import {randomUUID} from 'expo-crypto';
 import {useEffect, useState} from 'react';
 import {getUserPath} from '../services/files/userPaths';
 import {showErrorToast} from '../services/toast';
-import type {ImportFile} from '../types/import';
-import {useRefreshImports} from './useImports';
+import type {ImportDetail, ImportFile} from '../types/import';
+import {useStoreImport} from './useImports';
 import {useDevice} from './useRuntime';
 import {useWorkspace} from './useWorkspace';
 
@@ -34,19 +34,19 @@ export function useStartImport() {
 /** Uploads `file` while the caller is mounted. A retry repeats `importId`, so it creates nothing twice. */
 export function useImportUpload(importId: string, file: ImportFile) {
   const {fileTransfers} = useWorkspace();
-  const refreshImports = useRefreshImports();
+  const storeImport = useStoreImport();
   const [fraction, setFraction] = useState(0);
   const [attemptNumber, setAttemptNumber] = useState(1);
   const {mutate, error, isSuccess} = useMutation({
     mutationFn: (signal: AbortSignal) =>
-      fileTransfers.uploadFile({
+      fileTransfers.uploadFile<ImportDetail>({
         url: '/imports',
         path: file.path,
         parameters: {id: importId, fileName: file.fileName},
         signal,
         onProgress: setFraction,
       }),
-    onSuccess: () => void refreshImports(),
+    onSuccess: storeImport,
   });
 
   useEffect(() => {

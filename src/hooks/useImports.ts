@@ -44,15 +44,24 @@ export function useImport(importId: string) {
     queryFn: () => importsApi.fetchImport(api, importId),
     refetchInterval: ({state}) =>
       state.data?.status === 'processing' ? POLL_INTERVAL_MS : false,
-    gcTime: 0,
+    staleTime: 0,
   });
 }
 
 /** Returns a function that reloads the list of recent imports and each open import. */
-export function useRefreshImports() {
+function useRefreshImports() {
   const queryClient = useQueryClient();
   return () =>
     queryClient.invalidateQueries({queryKey: buildQueryKey('imports')});
+}
+
+/** Returns a function that shows a response about an import without waiting for a poll. */
+export function useStoreImport() {
+  const queryClient = useQueryClient();
+  return (detail: ImportDetail) => {
+    queryClient.setQueryData(getDetailKey(detail.id), detail);
+    queryClient.invalidateQueries({queryKey: LIST_KEY});
+  };
 }
 
 function useImportJob<Body>(
@@ -60,14 +69,11 @@ function useImportJob<Body>(
   startJob: (api: ApiClient, id: string, body: Body) => Promise<ImportDetail>,
 ) {
   const {api} = useWorkspace();
-  const queryClient = useQueryClient();
+  const storeImport = useStoreImport();
   const refreshImports = useRefreshImports();
   return useMutation({
     mutationFn: (body: Body) => startJob(api, importId, body),
-    onSuccess(detail) {
-      queryClient.setQueryData(getDetailKey(importId), detail);
-      queryClient.invalidateQueries({queryKey: LIST_KEY});
-    },
+    onSuccess: storeImport,
     onError(error) {
       if (hasErrorCode(error, 'state_conflict')) {
         refreshImports();
