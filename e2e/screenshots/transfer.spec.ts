@@ -129,11 +129,12 @@ test('failures', async ({openApp}) => {
     'name,lat,lon\nWell,0,0',
   );
   await captureWhenShown(page, 'Nothing here can be imported', 'all-skipped');
-  await failRequests(page, '/imports');
+  await failRequests(page, 'POST /imports');
   await pickImportFile(page, 'Choose another file', 'wells.csv', GRID_TABLE);
   await captureWhenShown(page, "Couldn't send the file", 'upload-error');
-  await getButton(page, 'Back').click();
 
+  await page.reload();
+  await openImportExport(page);
   const stopFailing = await failRequests(page, 'GET /imports/*');
   await page.getByRole('button', {name: /plots.zip/}).click();
   await captureWhenShown(page, "Couldn't load this", 'load-error');
