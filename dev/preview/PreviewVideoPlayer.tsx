@@ -11,7 +11,7 @@ export function PreviewVideoPlayer({
   const [objectUrl, setObjectUrl] = useState<string>();
   const loadVideo = useEffectEvent(() =>
     fetch(uri, {headers})
-      .then(response => response.blob())
+      .then(response => (response.ok ? response.blob() : Promise.reject()))
       .then(blob => setObjectUrl(URL.createObjectURL(blob)), onError),
   );
   useEffect(() => void loadVideo(), []);
