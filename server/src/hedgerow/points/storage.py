@@ -72,9 +72,10 @@ def delete_points(session: Session, owner_id: UUID, point_ids: Collection[UUID])
         return
     revision = increment_revision(session, owner_id)
     _publish_change(session, owner_id, set(point_ids))  # While single-point shares still exist.
+    replace_documents(session, owner_id, revision, dict.fromkeys(point_ids))
+    # After the documents, as in a save: the opposite lock order deadlocks.
     remove_point_references(session, point_ids)
     session.execute(delete(PointRecord).where(PointRecord.id.in_(point_ids)))
-    replace_documents(session, owner_id, revision, dict.fromkeys(point_ids))
 
 
 def _serialize_points(points: Sequence[Point]) -> dict[UUID, bytes | None]:
