@@ -58,7 +58,10 @@ test("a viewer opens the photo and the file of the owner's restored draft", asyn
 
   await getButton(page, 'Photo 1 of 1').click();
   const photo = page.getByRole('img', {name: 'Full-screen photo'});
-  await expect(photo.locator('img').last()).toHaveJSProperty('naturalWidth', 1080);
+  await expect(photo.locator('img').last()).toHaveJSProperty(
+    'naturalWidth',
+    1080,
+  );
 });
 
 test('a truncated photo gets an inline error, with the form intact', async ({
