@@ -81,6 +81,15 @@ def test_truncated_photo_is_refused(user, list_stored_files, image_format):
     assert list_stored_files() == []
 
 
+def test_truncated_tiled_heic_is_refused(user):
+    content = encode_image(Image.effect_noise((256, 256), 60), "HEIF", tile_size=64)
+    assert send_upload(user, content).status_code == 201
+
+    response = send_upload(user, content[: len(content) // 2])
+
+    assert read_field_errors(response) == {"file": "This photo is damaged or incomplete."}
+
+
 @pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
 @pytest.mark.parametrize("side", [11_000, 16_000])
 def test_photo_over_the_pixel_limit_is_refused(user, side):

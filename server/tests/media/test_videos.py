@@ -98,6 +98,14 @@ def test_video_without_its_last_bytes_is_refused(user):
     assert read_field_errors(response) == {"file": "This video is damaged or incomplete."}
 
 
+def test_webm_without_its_second_half_is_refused(user):
+    content = build_video("webm", duration_sec=60, codec="libvpx")
+
+    response = send_upload(user, content[: len(content) // 2])
+
+    assert read_field_errors(response) == {"file": "This video is damaged or incomplete."}
+
+
 def test_sound_recording_is_a_file(user):
     output = BytesIO()
     with av.open(output, "w", "mp4") as recording:

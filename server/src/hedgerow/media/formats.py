@@ -7,6 +7,7 @@ from pathlib import Path
 from hedgerow.media.schemas import MediaKind
 
 HEADER_BYTES = 64
+MAX_BOX_COUNT = 32
 
 
 @dataclass(frozen=True)
@@ -59,6 +60,21 @@ def detect_format(path: Path) -> StoredFormat:
         if re.match(signature, header, re.DOTALL):
             return stored_format
     return BINARY
+
+
+def is_media_box_truncated(path: Path) -> bool:
+    """Whether an ISO base media file, such as HEIC, ends inside its `mdat` box."""
+    file_size = path.stat().st_size
+    offset = 0
+    with path.open("rb") as file:
+        for _ in range(MAX_BOX_COUNT):
+            file.seek(offset)
+            header = file.read(16)
+            box_size = int.from_bytes(header[:4])
+            offset += int.from_bytes(header[8:]) if box_size == 1 else box_size
+            if box_size == 0 or offset > file_size:
+                return offset > file_size and header[4:8] == b"mdat"
+    return False
 
 
 def correct_extension(file_name: str, stored_format: StoredFormat) -> str:

@@ -4,7 +4,7 @@ from typing import Any
 from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
 
-from hedgerow.media.formats import JPEG, Content, StoredFormat
+from hedgerow.media.formats import JPEG, Content, StoredFormat, is_media_box_truncated
 from hedgerow.media.limits import (
     MAX_PIXEL_COUNT,
     RejectedFileError,
@@ -21,8 +21,16 @@ KEPT_INFO_KEYS = ("icc_profile", "transparency")
 ENCODING_QUALITY = 88
 
 
+class DamagedPhotoError(RejectedFileError):
+    def __init__(self) -> None:
+        super().__init__("This photo is damaged or incomplete.")
+
+
 def convert_image(source_path: Path, output_path: Path, stored_format: StoredFormat) -> Content:
     """Write the image's pixels upright and without metadata."""
+    # The HEIC decoder fills missing tiles in without an error.
+    if is_media_box_truncated(source_path):
+        raise DamagedPhotoError
     try:
         with Image.open(source_path, formats=DECODERS) as source:
             check_pixel_count(*source.size)
@@ -30,7 +38,7 @@ def convert_image(source_path: Path, output_path: Path, stored_format: StoredFor
     except Image.DecompressionBombError:
         raise TooManyPixelsError from None
     except (OSError, SyntaxError, ValueError, EOFError, RuntimeError):
-        raise RejectedFileError("This photo is damaged or incomplete.") from None
+        raise DamagedPhotoError from None
 
     # A JPEG's own quantization tables lose the least, and keep its size.
     tables = getattr(source, "quantization", None)

@@ -45,7 +45,11 @@ def convert_video(
             if not source.streams.video:
                 return None
             with av.open(output_path, "w", stored_format.name, options) as output:
-                duration_sec = _copy_packets(source, output)
+                _copy_packets(source, output)
+        # The copy's header is measured from the packets; the upload's can be wrong.
+        duration_sec = _read_duration_sec(output_path)
+        if duration_sec < _read_duration_sec(source_path) - MAX_MISSING_SEC:
+            raise DamagedVideoError
         frame = _decode_first_frame(output_path)
     except (av.FFmpegError, ValueError) as error:
         if getattr(error, "errno", None) in FULL_DISK_ERRNOS:
@@ -68,8 +72,7 @@ def _open_input(path: Path) -> InputContainer:
     return av.open(path, "r", container_options=INPUT_OPTIONS)
 
 
-def _copy_packets(source: InputContainer, output: OutputContainer) -> float:
-    """Return the duration in seconds, measured from the packets because a header can be wrong."""
+def _copy_packets(source: InputContainer, output: OutputContainer) -> None:
     video = source.streams.video[0]
     video_copy = output.add_stream_from_template(video, opaque=True)
     if video.name == "hevc":
@@ -78,18 +81,17 @@ def _copy_packets(source: InputContainer, output: OutputContainer) -> float:
     for audio in source.streams.audio[:1]:
         copies[audio.index] = output.add_stream_from_template(audio, opaque=True)
 
-    end_sec = 0.0
     for packet in source.demux(tuple(copies)):
         if packet.is_corrupt:
             raise DamagedVideoError
         if packet.pts is not None:
-            end_sec = max(end_sec, float((packet.pts + (packet.duration or 0)) * packet.time_base))
             packet.stream = copies[packet.stream_index]
             output.mux(packet)
-    duration_sec = end_sec - max(source.start_time or 0, 0) / av.time_base
-    if duration_sec < (source.duration or 0) / av.time_base - MAX_MISSING_SEC:
-        raise DamagedVideoError
-    return duration_sec
+
+
+def _read_duration_sec(path: Path) -> float:
+    with _open_input(path) as container:
+        return (container.duration or 0) / av.time_base
 
 
 def _decode_first_frame(path: Path) -> av.VideoFrame:
