@@ -46,7 +46,8 @@ test("a viewer opens the photo and the file of the owner's restored draft", asyn
   await getTextbox(ownerPage, 'Crop').fill('Wheat');
 
   await ownerPage.reload();
-  await openPointEditor(ownerPage, 'Long Meadow');
+  await openPointSheet(ownerPage, 'Long Meadow');
+  await getButton(ownerPage, 'Edit draft').click();
   await savePointEditor(ownerPage);
 
   const page = await openApp(viewer);

@@ -63,10 +63,12 @@ export const previewCompression: CompressionService = {
     if (!video) {
       throw new Error(`The browser cannot decode videoUri=${videoUri}.`);
     }
-    await video.play();
+    await new Promise(resolve => {
+      video.onseeked = resolve;
+      video.currentTime = 0.01;
+    });
     const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
     canvas.getContext('2d')?.drawImage(video, 0, 0);
-    video.pause();
     return URL.createObjectURL(await canvas.convertToBlob());
   },
 };

@@ -61,6 +61,9 @@ test('sheet offline, with nothing cached', async ({openApp}) => {
   await goOffline(page);
   await openPointSheet(page, 'Long Meadow');
   await captureState(page, 'media/sheet-offline');
+
+  await getButton(page, 'Photo 1 of 2').click();
+  await captureState(page, 'media/gallery-offline');
 });
 
 test('picking', async ({openApp}) => {

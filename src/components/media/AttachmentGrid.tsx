@@ -11,7 +11,7 @@ import {AppText} from '../AppText';
 import {FieldError} from '../FieldFrame';
 import {Icon} from '../Icon';
 import {PressableSurface} from '../PressableSurface';
-import {MediaTiles, TILE_SIZE} from './MediaTiles';
+import {MediaTiles, useTileSize} from './MediaTiles';
 import {TileOverlay} from './TileOverlay';
 
 interface AttachmentGridProps<
@@ -27,6 +27,7 @@ export function AttachmentGrid<Item extends MediaItem>({
   ...options
 }: AttachmentGridProps<Item>) {
   const styles = useStyles();
+  const tileSize = useTileSize();
   const list = useAttachmentList(kinds, options);
   return (
     <View style={styles.field}>
@@ -46,7 +47,7 @@ export function AttachmentGrid<Item extends MediaItem>({
             aria-label={list.addLabel}
             disabled={list.isBusy}
             onPress={list.addItems}
-            style={styles.addTile}>
+            style={[styles.addTile, tileSize]}>
             <Icon
               name={kinds[0] === 'video' ? 'video-call' : 'add-a-photo'}
               color="primary"
@@ -68,8 +69,6 @@ export function AttachmentGrid<Item extends MediaItem>({
 const useStyles = createThemedStyles(colors => ({
   field: {gap: 6},
   addTile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

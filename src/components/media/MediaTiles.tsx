@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {VisualKind} from '../../services/device/types/media';
 import {radius, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/themeContext';
@@ -12,8 +12,15 @@ import {PressableSurface} from '../PressableSurface';
 import {GalleryItemImage} from './GalleryItemImage';
 import {VideoBadge} from './VideoBadge';
 
-/** Three tiles fit a 320-point-wide screen. */
-export const TILE_SIZE = 88;
+const MIN_TILE_SIDE = 76;
+
+/** Returns the size at which whole tiles fill a row between the screen's gutters. */
+export function useTileSize() {
+  const rowWidth = useWindowDimensions().width - 2 * spacing.lg + spacing.sm;
+  const columnCount = Math.floor(rowWidth / (MIN_TILE_SIDE + spacing.sm));
+  const side = Math.floor(rowWidth / columnCount) - spacing.sm;
+  return {width: side, height: side};
+}
 
 interface MediaTilesProps {
   items: MediaItem[];
@@ -41,6 +48,7 @@ export function MediaTiles({
   children,
 }: MediaTilesProps) {
   const styles = useStyles();
+  const tileSize = useTileSize();
   const navigation = useNavigation();
   const galleryItems = items.map(item => toGalleryItem(item, savedKind));
 
@@ -49,7 +57,7 @@ export function MediaTiles({
     const name = `${MEDIA_NOUNS[galleryItem.kind]} ${index + 1}`;
     const durationSec = isAttachment(item) ? item.durationSec : null;
     return (
-      <View key={getItemKey(item)} style={styles.tile}>
+      <View key={getItemKey(item)} style={[styles.tile, tileSize]}>
         <PressableSurface
           aria-label={`${capitalizeText(name)} of ${items.length}`}
           onPress={() =>
@@ -81,8 +89,6 @@ export function MediaTiles({
 const useStyles = createThemedStyles(colors => ({
   rows: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
     borderRadius: radius.card,
     backgroundColor: colors.surfaceMuted,
     overflow: 'hidden',

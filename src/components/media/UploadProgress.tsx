@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import type {AttachmentUpload} from '../../hooks/useAttachmentUpload';
-import {radius, spacing} from '../../styles/theme';
+import {radius, shadows, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/themeContext';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
@@ -43,7 +43,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     borderRadius: radius.card,
-    backgroundColor: colors.surfaceMuted,
+    backgroundColor: colors.surface,
+    ...shadows.card,
   },
   progress: {flex: 1, gap: 6, paddingVertical: 10},
 }));
