@@ -65,5 +65,7 @@ export async function openAreaEditor() {
 /** Presses `buttonName` and waits until the editor has closed. */
 export async function submitEditor(buttonName = 'Save') {
   await pressButton(buttonName);
-  await waitFor(() => expect(screen.queryByText('Edit area')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Edit area')).not.toBeOnTheScreen(),
+  );
 }

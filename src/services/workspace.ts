@@ -66,7 +66,7 @@ export async function openWorkspace({
   );
   pointCache.subscribeToRemovals((_, {isAccessLost}) => {
     if (isAccessLost) {
-      clearMediaCache({userId, files}).catch(console.error);
+      clearMediaCache({userId, files, queries}).catch(console.error);
     }
   });
   await pruneAttachmentFiles(files, userId, drafts.store.getState()).catch(

@@ -24,7 +24,11 @@ function PreviewNotice() {
     <Banner
       icon={isOnline ? 'error-outline' : 'cloud-off'}
       tone={isOnline ? 'error' : 'warning'}
-      message={isOnline ? "Couldn't load the full-size photo." : "You're offline. Connect to see the full-size photo."}
+      message={
+        isOnline
+          ? "Couldn't load the full-size photo."
+          : "You're offline. Connect to see the full-size photo."
+      }
       style={styles.notice}
     />
   );

@@ -12,7 +12,9 @@ import {fetchAccount, updateAccount} from '../../services/api/users';
 async function completeSetup() {
   await enterText('Display name', 'Oak Farm');
   await pressButton('Continue');
-  await waitFor(() => expect(screen.queryByText('Continue')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Continue')).not.toBeOnTheScreen(),
+  );
 }
 
 test('a picked photo becomes the avatar on save', async () => {

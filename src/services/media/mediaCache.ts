@@ -1,6 +1,7 @@
 import {Image} from 'expo-image';
 import type {Media} from '../../types/media';
 import {downloadMedia} from '../api/media';
+import type {QueryCache} from '../api/queryCache';
 import type {
   FilePath,
   FileService,
@@ -35,11 +36,13 @@ export async function cacheMediaFile(
   return path;
 }
 
-/** Deletes every cached image and downloaded file. The image cache cannot delete single entries. */
+/** Deletes every cached image, file and file name. The image cache cannot delete single entries. */
 export async function clearMediaCache({
   userId,
   files,
-}: MediaCacheServices): Promise<void> {
+  queries,
+}: MediaCacheServices & {queries: QueryCache}): Promise<void> {
+  queries.client.removeQueries({queryKey: ['media']});
   await Image.clearMemoryCache();
   await Image.clearDiskCache();
   await files.removePath(getCacheDirectory(userId));
