@@ -31,7 +31,7 @@ test('location', async ({openApp, demo}) => {
   await getButton(page, 'Locate me').click();
   await captureText(page, '±4 m', 'located');
   await page.evaluate(() =>
-    window.previewLocation.moveTo({lat: 52.2141, lng: -0.6172}),
+    window.previewLocation.moveTo({lat: 52.2147, lng: -0.6128}),
   );
   await openPointSheet(page, 'Long Meadow');
   await captureText(page, /^\d+ m [NESW]+$/, 'direction');

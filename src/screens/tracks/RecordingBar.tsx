@@ -8,6 +8,7 @@ import {
   useDurationSec,
   useShowRecording,
 } from '../../hooks/useRecording';
+import {useSketchState} from '../../hooks/useSketch';
 import {BAR_MAX_FONT_SCALE, sizes, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/themeContext';
 import {formatDuration} from '../../utils/formatting';
@@ -47,9 +48,10 @@ export function RecordingBar({isMapTab}: {isMapTab: boolean}) {
   const isPanelUncovered = useMapState(
     state => state.isRecordingPanelOpen && state.sheet === null,
   );
+  const isSketching = useSketchState(state => state.sketch !== null);
   return (
     track &&
-    !(isMapTab && isPanelUncovered) && (
+    !(isMapTab && isPanelUncovered && !isSketching) && (
       <VisibleBar recording={track.recording} />
     )
   );
