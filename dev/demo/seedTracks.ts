@@ -62,7 +62,6 @@ function generateFixes(plan: TrackPlan, startedAt: number): LocationFix[] {
         from,
         distanceM: measureDistance(from, to),
         bearing: measureBearing(from, to),
-        meander: 5,
         speedMPerSec: plan.speedMPerSec,
         startedAt: startedAt + fixes.length * 1000,
       }),

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {MapCanvas} from '../../components/map/MapCanvas';
 import {useBaseMapType} from '../../hooks/useTileLayers';
+import {useMapState} from '../../hooks/useMap';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {MapInsets, Viewport} from '../../types/geometry';
 import {MIN_ZOOM} from '../../utils/map/camera';
@@ -31,7 +32,7 @@ export function PointMap({
   const {mapStore, mapSettingsStore} = useWorkspace();
   const baseMapType = useBaseMapType();
   const target = useCameraTarget();
-  const sceneContext = useScene();
+  const sceneContext = useScene(useMapState(state => state.viewport));
   const handleTap = useMapTap(sceneContext);
 
   function handleViewportChange(viewport: Viewport) {

@@ -1,4 +1,9 @@
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {
+  ActivityIndicator,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
@@ -15,7 +20,7 @@ import {useWorkspace} from '../../hooks/useWorkspace';
 import {getErrorMessage} from '../../services/api/errorMessages';
 import type {TrackSummary} from '../../services/tracking/trackSummaries';
 import {shadows, spacing} from '../../styles/theme';
-import {createThemedStyles} from '../../styles/themeContext';
+import {createThemedStyles, useTheme} from '../../styles/themeContext';
 import type {AppScreenProps} from '../../types/navigation';
 import {formatDuration} from '../../utils/formatting';
 import {RouteMap} from './RouteMap';
@@ -26,12 +31,12 @@ const MAX_FACTS_HEIGHT_FRACTION = 0.5;
 
 function RouteArea({track}: {track: TrackSummary}) {
   const styles = useStyles();
+  const {colors} = useTheme();
   const query = useTrackRoute(track);
   const skeleton = (
-    <View
-      accessible
-      role="progressbar"
+    <ActivityIndicator
       aria-label="Loading"
+      color={colors.primary}
       style={styles.fill}
     />
   );
