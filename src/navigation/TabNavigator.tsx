@@ -72,6 +72,7 @@ export function TabNavigator() {
           ...createTabOptions('Profile', 'person'),
           tabBarBadge: requestCount || undefined,
           tabBarBadgeStyle: {
+            end: -10,
             backgroundColor: colors.accentText,
             color: colors.onPrimary,
           },

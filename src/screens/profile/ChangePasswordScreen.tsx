@@ -4,12 +4,12 @@ import {object, string} from 'yup';
 import {AppText} from '../../components/AppText';
 import {FormScreen} from '../../components/FormScreen';
 import {PasswordField} from '../../components/PasswordField';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useForm} from '../../hooks/useForm';
 import {useChangePassword} from '../../hooks/usePasswords';
 import {showToast} from '../../services/toast';
 import {newPasswordSchema} from '../../utils/validation';
 import {NewPasswordField} from '../auth/NewPasswordField';
+import {useFormExit} from './useFormExit';
 
 const validationSchema = object({
   currentPassword: string().required('Enter your current password.'),
@@ -18,17 +18,17 @@ const validationSchema = object({
 
 export function ChangePasswordScreen() {
   const newPasswordInput = useRef<TextInput>(null);
-  const {mutateAsync: changePassword} = useChangePassword();
+  const {mutateAsync: changePassword, isSuccess} = useChangePassword();
   const form = useForm({
     initialValues: {currentPassword: '', newPassword: ''},
     validationSchema,
     async submitValues(passwords) {
       await changePassword(passwords);
       showToast('Password changed');
-      leaveForm();
     },
   });
-  const leaveForm = useDiscardGuard({
+  useFormExit({
+    isSaved: isSuccess,
     isDirty: form.dirty,
     message: "Your password hasn't been changed.",
   });

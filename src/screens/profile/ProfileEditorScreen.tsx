@@ -1,10 +1,13 @@
+import {useState} from 'react';
 import {FormScreen} from '../../components/FormScreen';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {ProfileFields, useProfileForm} from './ProfileFields';
+import {useFormExit} from './useFormExit';
 
 export function ProfileEditorScreen() {
-  const form = useProfileForm(() => leaveForm());
-  const leaveForm = useDiscardGuard({
+  const [isSaved, setIsSaved] = useState(false);
+  const form = useProfileForm(() => setIsSaved(true));
+  useFormExit({
+    isSaved,
     isDirty: form.dirty,
     message: "The changes to your profile haven't been saved.",
   });

@@ -83,6 +83,7 @@ test('changes the password only when the current one is right', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Password changed')).toBeOnTheScreen();
+  expect(await screen.findByText('About Hedgerow')).toBeOnTheScreen();
 });
 
 test('signs out the other devices and stays signed in', async () => {
