@@ -55,6 +55,7 @@ export const test = base.extend({
   },
 
   /** The demo farm, which exists only in the screenshots project. All its specs share it. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
   async demo({}, provide) {
     await provide(await loadDemo(server));
   },
