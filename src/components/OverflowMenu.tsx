@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useRef, useState, type ComponentType} from 'react';
 import {View, type LayoutRectangle} from 'react-native';
 import {
   Menu,
@@ -24,6 +24,8 @@ interface OverflowMenuProps {
   actions: MenuAction[];
 }
 
+const ContextMenu = renderers.ContextMenu as ComponentType<{layouts: object}>;
+
 interface AnchoredPopupProps {
   anchor: LayoutRectangle | null;
   layouts: object;
@@ -31,11 +33,12 @@ interface AnchoredPopupProps {
 
 /** Opens at `anchor`, the button's position in the window, which includes a sheet's translation. */
 function AnchoredPopup({anchor, layouts, ...props}: AnchoredPopupProps) {
-  const popupProps = {
-    ...props,
-    layouts: anchor ? {...layouts, triggerLayout: anchor} : layouts,
-  };
-  return <renderers.ContextMenu {...popupProps} />;
+  return (
+    <ContextMenu
+      {...props}
+      layouts={anchor ? {...layouts, triggerLayout: anchor} : layouts}
+    />
+  );
 }
 
 /** The three-dot menu. Renders nothing when `actions` is empty. */

@@ -47,7 +47,7 @@ export function DetailHeader({title, action}: HeaderProps) {
       <AppText
         role="heading"
         variant="sheetTitle"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         style={styles.title}>
         {title}
@@ -72,7 +72,7 @@ export function FormHeader({title, action}: HeaderProps) {
         role="heading"
         variant="bodyStrong"
         isCentered
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         style={styles.title}>
         {title}
