@@ -109,8 +109,11 @@ test('questions', async ({openApp}) => {
   await captureState(page, 'transfer/coordinate-system-search');
   await getButton(page, 'Continue').click();
   await captureWhenShown(page, /Placed with/, 'preview-answered');
+  await stallRequests(page, 'GET /imports/*');
+  await getButton(page, 'Import 3 points').click();
+  await captureWhenShown(page, 'Adding 3 points', 'committing');
   await getButton(page, 'Back').click();
-  await captureWhenShown(page, /Ready to review/, 'home-unfinished');
+  await captureWhenShown(page, /Waiting for your answer/, 'home-unfinished');
 });
 
 test('failures', async ({openApp}) => {
@@ -139,6 +142,9 @@ test('failures', async ({openApp}) => {
   await page.getByRole('button', {name: /plots.zip/}).click();
   await captureWhenShown(page, "Couldn't load this", 'load-error');
   await stopFailing();
+  await stallRequests(page, 'GET /imports/*');
+  await getButton(page, 'Retry').click();
+  await captureState(page, 'transfer/loading');
   await getButton(page, 'Back').click();
   await goOffline(page);
   await captureWhenShown(page, /connect to import/, 'home-offline');

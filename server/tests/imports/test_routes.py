@@ -107,8 +107,9 @@ def test_missing_coordinate_system_is_searched_and_answered(user, tasks):
 def test_suggested_systems_all_fit_the_position(user):
     items = read_json(user.get("/coordinate-systems", params={"x": 155e3, "y": 463e3}))["items"]
 
-    assert "EPSG:28992" in [item["code"] for item in items]
-    assert "EPSG:4326" not in [item["code"] for item in items]
+    regions = {item["code"]: item["region"] for item in items}
+    assert regions["EPSG:28992"] == "Netherlands"
+    assert "EPSG:4326" not in regions
 
 
 def test_failed_file_is_deleted(user, tasks, resources):

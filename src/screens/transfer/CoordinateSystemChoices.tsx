@@ -62,7 +62,7 @@ export function CoordinateSystemChoices({
         {systems => (
           <>
             {renderGroup(
-              "Fit this file's numbers",
+              "Possible for this file",
               systems.filter(system => system.position),
             )}
             {renderGroup(

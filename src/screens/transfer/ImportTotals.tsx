@@ -7,13 +7,17 @@ import {SQUARE_METRES_PER_HECTARE} from '../../utils/formatting';
 export function ImportTotals({detail}: {detail: ImportDetail}) {
   const {formatArea, formatNumber} = useFormatters();
   const totalAreaM2 = detail.totalAreaHa * SQUARE_METRES_PER_HECTARE;
+  const areaStats = [
+    {label: 'Areas', value: formatNumber(detail.areaCount)},
+    {label: 'Total size', value: formatArea(totalAreaM2)},
+  ];
+  const spotStats = [{label: 'Spots', value: formatNumber(detail.spotCount)}];
   return (
     <Card>
       <StatRow
         stats={[
-          {label: 'Areas', value: formatNumber(detail.areaCount)},
-          {label: 'Total size', value: formatArea(totalAreaM2)},
-          {label: 'Spots', value: formatNumber(detail.spotCount)},
+          ...(detail.areaCount > 0 ? areaStats : []),
+          ...(detail.spotCount > 0 ? spotStats : []),
         ]}
       />
     </Card>

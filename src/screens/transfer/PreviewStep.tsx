@@ -2,6 +2,8 @@ import {useState} from 'react';
 import {AppText} from '../../components/AppText';
 import {Banner, ErrorBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {RowGroup} from '../../components/Card';
+import {ListRow} from '../../components/ListRow';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useCommitImport, useReplaceImportOptions} from '../../hooks/useImports';
 import type {ImportDetail} from '../../types/import';
@@ -35,17 +37,6 @@ export function PreviewStep({detail}: {detail: ImportDetail}) {
       {bbox && (
         <PreviewMap bounds={bbox} outlines={outlines} pointCount={pointCount} />
       )}
-      {hasAnswers && (
-        <Banner
-          message={
-            options.coordinateSystem
-              ? `Placed with ${detail.coordinateSystemName}. Wrong place?`
-              : 'Read with your answers. Something wrong?'
-          }
-          icon="help-outline"
-          action={{label: 'Go back', onPress: () => replaceOptions.mutate({})}}
-        />
-      )}
       <ImportTotals detail={detail} />
       {detail.columns.length > 0 && (
         <NameColumnChoice
@@ -53,6 +44,21 @@ export function PreviewStep({detail}: {detail: ImportDetail}) {
           nameColumn={nameColumn}
           onChange={setNameColumn}
         />
+      )}
+      {hasAnswers && (
+        <RowGroup title="Your answers">
+          <ListRow
+            title="Answer again"
+            subtitle={
+              options.coordinateSystem
+                ? `Placed with ${detail.coordinateSystemName}`
+                : 'If a position or a value looks wrong'
+            }
+            icon="help-outline"
+            disabled={replaceOptions.isPending || commit.isPending}
+            onPress={() => replaceOptions.mutate({})}
+          />
+        </RowGroup>
       )}
       {detail.notes.map(note => (
         <Banner

@@ -67,7 +67,7 @@ function UploadProgress({importId, file, onUploaded}: UploadStepProps) {
   return (
     <ProgressStep
       title="Sending the file"
-      message={`${file.fileName} · ${formatFileSize(file.sizeBytes)}`}
+      message={`${file.fileName}\n${formatFileSize(file.sizeBytes)}`}
       fraction={fraction}
       footer={
         <Button label="Cancel" variant="outline" onPress={navigation.goBack} />

@@ -1,5 +1,6 @@
 """Searches the EPSG registry for the coordinate system of a file that names none."""
 
+import re
 from functools import cache
 
 from pyproj import Proj
@@ -15,6 +16,7 @@ Position = tuple[float, float]
 MAX_RESULT_COUNT = 30
 # Placing a position costs about half a millisecond for each system.
 MAX_PLACED_COUNT = 1500
+REGION_END_PATTERN = re.compile(r"[:;,]|\. | onshore| including")
 # Systems in current use for land parcels. They are offered without a query, and rank first.
 COMMON_CODES = (
     *("4326", "2154", "28992", "27700", "2157", "25832", "25833", "31370", "2056", "31287"),
@@ -35,7 +37,7 @@ def search_coordinate_systems(query: str, x: float, y: float) -> list[Coordinate
         CoordinateSystem(
             code=f"EPSG:{info.code}",
             name=info.name,
-            region=_get_region_name(info),
+            region=_shorten_region(_get_region_name(info)),
             position=_place_position(info, x, y),
         )
         for info in matches[:MAX_PLACED_COUNT]
@@ -58,6 +60,12 @@ def _load_registry() -> list[tuple[str, CRSInfo]]:
 
 def _get_region_name(info: CRSInfo) -> str:
     return (info.area_of_use.name or "").rstrip(".") if info.area_of_use else ""
+
+
+def _shorten_region(region: str) -> str:
+    """Keep the place names: "France - onshore and offshore, mainland" becomes "France"."""
+    first, *others = REGION_END_PATTERN.split(region)[0].removesuffix(" -").split(" - ")
+    return ", ".join([first, *(part for part in others[:1] if part[:1].isupper())])
 
 
 def _place_position(info: CRSInfo, x: float, y: float) -> Position | None:

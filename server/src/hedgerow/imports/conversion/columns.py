@@ -111,9 +111,13 @@ def _choose_reading(
     for text, value in first.items():
         if any(other[text] != value for other in others):
             choices = [
-                ImportChoice(value=convention, example=str(reading[text]))
+                ImportChoice(value=convention, example=_format_reading(reading[text]))
                 for convention, reading in readings.items()
             ]
             question = ImportQuestion(kind=kind, choices=choices, column=column, example=text)
             raise InputRequiredError(question)
     return first
+
+
+def _format_reading(value: Decimal | date) -> str:
+    return value.isoformat() if isinstance(value, date) else numbers.format_number(value)
