@@ -62,7 +62,7 @@ export function CoordinateSystemChoices({
         {systems => (
           <>
             {renderGroup(
-              "Possible for this file",
+              'Possible for this file',
               systems.filter(system => system.position),
             )}
             {renderGroup(

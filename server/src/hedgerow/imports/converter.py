@@ -1,5 +1,6 @@
 """The child process that reads an upload. `sandbox.py` starts it."""
 
+import gc
 import resource
 import sys
 from pathlib import Path
@@ -33,6 +34,7 @@ def convert_file(path: Path, options: ImportOptions, features_path: Path) -> Imp
 
 
 def main() -> None:
+    gc.disable()  # Collections take a quarter of the time, and the process is short-lived.
     if sys.platform == "linux":
         resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
     path, features_path = map(Path, sys.argv[1:])

@@ -2,6 +2,7 @@
 
 from typing import Annotated, Literal
 
+import numpy as np
 import shapely
 from pydantic import Field, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
 from pyproj import Geod
@@ -42,7 +43,9 @@ def get_polygons(geometry: AreaGeometry) -> list[Rings]:
 
 
 def build_shape(geometry: AreaGeometry) -> shapely.MultiPolygon:
-    return shapely.MultiPolygon([(shell, holes) for shell, *holes in get_polygons(geometry)])
+    # shapely copies an array at once, but a list one position at a time.
+    polygons = [[np.array(ring) for ring in rings] for rings in get_polygons(geometry)]
+    return shapely.MultiPolygon([(shell, holes) for shell, *holes in polygons])
 
 
 def compute_bounds(geometry: Geometry) -> tuple[float, float, float, float]:
