@@ -10,7 +10,7 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
 jest.mock('react-native-permissions', () =>
-  require('react-native-permissions/mock'),
+  jest.requireActual('react-native-permissions/mock'),
 );
 
 beforeEach(() => jest.clearAllMocks());
