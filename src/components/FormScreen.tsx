@@ -1,8 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {AttachmentUpload} from '../hooks/useAttachmentUpload';
 import {spacing} from '../styles/theme';
 import {ErrorBanner} from './Banner';
 import {Button} from './Button';
+import {UploadProgress} from './media/UploadProgress';
 import {ScrollScreen} from './Screen';
 import {FormHeader} from './ScreenHeader';
 
@@ -12,6 +14,8 @@ interface FormScreenProps {
   canSubmit?: boolean;
   isSubmitting: boolean;
   submitError: unknown;
+  /** Its progress shows in the header, where Stop works while the form is locked. */
+  upload?: AttachmentUpload;
   onSubmit(): void;
   children: ReactNode;
 }
@@ -23,6 +27,7 @@ export function FormScreen({
   canSubmit = true,
   isSubmitting,
   submitError,
+  upload,
   onSubmit,
   children,
 }: FormScreenProps) {
@@ -41,8 +46,13 @@ export function FormScreen({
       header={
         <>
           <FormHeader title={title} action={submitButton} />
+          {upload?.progress && (
+            <View style={styles.status}>
+              <UploadProgress upload={upload} />
+            </View>
+          )}
           {submitError ? (
-            <View style={styles.error}>
+            <View style={styles.status}>
               <ErrorBanner error={submitError} onRetry={onSubmit} />
             </View>
           ) : null}
@@ -54,5 +64,5 @@ export function FormScreen({
 }
 
 const styles = StyleSheet.create({
-  error: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+  status: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
 });

@@ -1,6 +1,7 @@
 import {AppText} from '../../components/AppText';
 import {ErrorBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {UploadProgress} from '../../components/media/UploadProgress';
 import {ScrollScreen} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
 import {useSignOut} from '../../hooks/useSignOut';
@@ -15,6 +16,7 @@ export function ProfileSetupScreen() {
         Your team finds you by this name, and sees it on your edits.
       </AppText>
       <ProfileFields form={form} />
+      <UploadProgress upload={form.upload} />
       <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
       <Button
         label="Continue"

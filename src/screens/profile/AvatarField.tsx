@@ -2,7 +2,6 @@ import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {FieldError} from '../../components/FieldFrame';
-import {UploadProgress} from '../../components/media/UploadProgress';
 import {useAccount} from '../../hooks/useAccount';
 import {useAttachmentPicker} from '../../hooks/useAttachmentPicker';
 import type {AttachmentUpload} from '../../hooks/useAttachmentUpload';
@@ -42,37 +41,34 @@ export function AvatarField({
   }
 
   return (
-    <>
-      <View style={styles.field}>
-        <Avatar
-          user={{id, displayName, avatarMediaId}}
-          localPath={attachment?.path}
-          size={96}
+    <View style={styles.field}>
+      <Avatar
+        user={{id, displayName, avatarMediaId}}
+        localPath={attachment?.path}
+        size={96}
+      />
+      <View style={styles.actions}>
+        <Button
+          label={avatar ? 'Change photo' : 'Add photo'}
+          icon="photo-camera"
+          variant="outline"
+          shape="pill"
+          isDisabled={isBusy}
+          onPress={pickPhoto}
         />
-        <View style={styles.actions}>
+        {avatar && (
           <Button
-            label={avatar ? 'Change photo' : 'Add photo'}
-            icon="photo-camera"
-            variant="outline"
+            label="Remove"
+            accessibilityLabel="Remove photo"
+            variant="text"
             shape="pill"
             isDisabled={isBusy}
-            onPress={pickPhoto}
+            onPress={() => onChange(null)}
           />
-          {avatar && (
-            <Button
-              label="Remove"
-              accessibilityLabel="Remove photo"
-              variant="text"
-              shape="pill"
-              isDisabled={isBusy}
-              onPress={() => onChange(null)}
-            />
-          )}
-        </View>
-        {message !== undefined && <FieldError message={message} />}
+        )}
       </View>
-      <UploadProgress upload={upload} />
-    </>
+      {message !== undefined && <FieldError message={message} />}
+    </View>
   );
 }
 

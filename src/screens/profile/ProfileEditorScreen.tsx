@@ -17,6 +17,7 @@ export function ProfileEditorScreen() {
       submitLabel="Save"
       isSubmitting={form.isSubmitting}
       submitError={form.submitError}
+      upload={form.upload}
       onSubmit={form.submitForm}>
       <ProfileFields form={form} />
     </FormScreen>
