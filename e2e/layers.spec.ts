@@ -22,7 +22,7 @@ function listDrawnLayers(page) {
         ),
       )
       .sort((first, second) => second.style.zIndex - first.style.zIndex)
-      .map(layer => [layer.dataset.tileLayer, layer.style.opacity]),
+      .map(layer => [layer.dataset.tileLayer, getComputedStyle(layer).opacity]),
   );
 }
 

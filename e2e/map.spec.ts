@@ -72,7 +72,7 @@ test('a tapped point stays visible above its sheet, offline too', async ({
   await area.click();
 
   const title = page.getByRole('heading', {name: 'Long Meadow'});
-  await title.click({trial: true});
+  await expect(page.getByRole('tab', {name: 'Details'})).toBeInViewport();
   const areaBox = await area.boundingBox();
   const titleBox = await title.boundingBox();
   expect(areaBox.y).toBeGreaterThan(0);

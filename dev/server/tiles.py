@@ -11,7 +11,7 @@ from PIL import Image
 
 TILE_SIZE = 256
 EQUATOR_LENGTH_M = 40_075_017
-SOIL_COLORS = [(214, 178, 124), (176, 128, 88), (232, 208, 150), (150, 138, 150), (196, 150, 128)]
+SOIL_COLORS = [(226, 200, 156), (204, 168, 126), (238, 222, 178), (188, 178, 168), (216, 182, 160)]
 # From bare soil to a dense crop, as in a vegetation index.
 VIGOUR_COLORS = [(196, 72, 52), (240, 170, 76), (244, 230, 130), (140, 196, 96), (30, 122, 72)]
 
@@ -37,8 +37,8 @@ def compute_noise(z: int, x: int, y: int, wavelength_m: float) -> NDArray[np.flo
 
 
 def draw_soil(z: int, x: int, y: int) -> NDArray[np.uint8]:
-    classes = (compute_noise(z, x, y, 260) * 7).astype(int) % len(SOIL_COLORS)
-    return np.array(SOIL_COLORS, dtype=np.uint8)[classes]
+    classes = (compute_noise(z, x, y, 420) * 6).astype(int) % len(SOIL_COLORS)
+    return np.asarray(np.take(SOIL_COLORS, classes, axis=0), dtype=np.uint8)
 
 
 def draw_vigour(z: int, x: int, y: int) -> NDArray[np.uint8]:

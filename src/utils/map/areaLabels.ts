@@ -16,12 +16,15 @@ const FIRST_WIDE_CHARACTER = '\u2e80';
 const LABEL_HEIGHT = 16;
 /** One line of text fits a little beyond the part's largest inscribed circle. */
 const WIDTH_PER_CLEARANCE = 2.2;
+const LABEL_PADDING = 12;
 const SPOT_RADIUS = 10;
 
 export interface AreaLabel {
   pointId: string;
   text: string;
   position: LatLng;
+  /** Estimated, in screen points. */
+  width: number;
 }
 
 /** Moves a label above or below the first spot that would cover it. */
@@ -73,6 +76,28 @@ export function fitAreaLabel(
         pointId: area.id,
         text: characters.join(''),
         position: avoidSpots(position, textWidth, spots, zoom),
+        width: textWidth + LABEL_PADDING,
       }
     : null;
+}
+
+/** Drops each label that would overlap an earlier one at `zoom`. */
+export function omitOverlappingLabels(
+  labels: AreaLabel[],
+  zoom: number,
+): AreaLabel[] {
+  const worldSize = getWorldSize(zoom);
+  const boxes: (WorldPoint & {width: number})[] = [];
+  return labels.filter(({position, width}) => {
+    const {x, y} = projectLatLng(position);
+    const isClear = boxes.every(
+      box =>
+        Math.abs(box.y - y) * worldSize >= LABEL_HEIGHT ||
+        Math.abs(box.x - x) * worldSize >= (box.width + width) / 2,
+    );
+    if (isClear) {
+      boxes.push({x, y, width});
+    }
+    return isClear;
+  });
 }

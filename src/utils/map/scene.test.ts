@@ -6,7 +6,7 @@ import {
 } from '../../../dev/testing/pointGrid';
 import {getViewport} from './camera';
 import {resolveTap} from './hitTest';
-import {offsetLatLng} from './mercator';
+import {getScreenDistance, offsetLatLng} from './mercator';
 import {PointIndex} from './pointIndex';
 import {buildScene, includePoint, OVERLAY_BUDGET} from './scene';
 
@@ -123,6 +123,25 @@ test('a name appears only when it fits, shortened when long', () => {
   expect(buildScene(source, viewAt(17)).labels).toMatchObject([
     {text: 'Long Meadow by the ol…'},
   ]);
+});
+
+test('of two names at one position, only one is drawn', () => {
+  const rings = [buildRing(CENTER, 0.001)];
+  const source = createSource([
+    buildArea('one', rings),
+    buildArea('two', rings),
+  ]);
+
+  expect(buildScene(source, viewAt(17)).labels).toHaveLength(1);
+});
+
+test('a name moves clear of a spot in the middle of its area', () => {
+  const area = buildArea('field', [buildRing(CENTER, 0.001)]);
+  const source = createSource([area, buildSpot('trough')]);
+
+  const [{position}] = buildScene(source, viewAt(17)).labels;
+
+  expect(getScreenDistance(position, GRID_ORIGIN, 17)).toBeGreaterThan(16);
 });
 
 describe('resolveTap', () => {

@@ -1,6 +1,10 @@
 import type {Bounds, LatLng, Rings, Viewport} from '../../types/geometry';
 import type {CachedPoint} from '../../types/point';
-import {fitAreaLabel, type AreaLabel} from './areaLabels';
+import {
+  fitAreaLabel,
+  omitOverlappingLabels,
+  type AreaLabel,
+} from './areaLabels';
 import {getAreaParts, type AreaPart} from './areaParts';
 import {
   areBoundsIntersecting,
@@ -166,12 +170,15 @@ export function buildScene(source: SceneSource, viewport: Viewport): Scene {
   const {polygons, spots} = buildShapes(source, drawables, viewport.zoom);
   const budget = clusters.length > 0 ? CLUSTERED_BUDGET : OVERLAY_BUDGET;
   const spotPoints = spots.map(spot => projectLatLng(spot.position));
-  const labels = drawables
+  const fittedLabels = drawables
     .map(({point, parts: [part]}) =>
       part ? fitAreaLabel(point, part, spotPoints, viewport.zoom) : null,
     )
-    .filter(label => label !== null)
-    .slice(0, budget - polygons.length - spots.length - clusters.length);
+    .filter(label => label !== null);
+  const labels = omitOverlappingLabels(fittedLabels, viewport.zoom).slice(
+    0,
+    budget - polygons.length - spots.length - clusters.length,
+  );
   return {polygons, spots, labels, clusters};
 }
 

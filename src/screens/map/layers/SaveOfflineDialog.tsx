@@ -42,7 +42,7 @@ function DownloadDialog({
   const {mutate, isPending, error, finishedCount, data} =
     useOfflineTileDownload();
   const tileCount = formatCount(layerTiles.length, 'tile');
-  const zoomRange = `${layerTiles[0]?.tile.z}–${layerTiles.at(-1)?.tile.z}`;
+  const zoomRange = `${layerTiles[0]?.tile.z} to ${layerTiles.at(-1)?.tile.z}`;
 
   function startDownload() {
     mutate(layerTiles, {
