@@ -34,7 +34,7 @@ function convertDeletionError(error: unknown): unknown {
 /** Re-authenticates, by password or else by single sign-on, then deletes the account and its local data. */
 export function useDeleteAccount() {
   const runtime = useRuntime();
-  const {api, userId} = useWorkspace();
+  const {api, userId, tileSettingsStore} = useWorkspace();
   const {hasPassword} = useAccount();
   return useMutation({
     mutationFn: async (values: {password: string; keepPosts: boolean}) => {
@@ -48,6 +48,8 @@ export function useDeleteAccount() {
       await deleteAccount(api, body).catch(error => {
         throw convertDeletionError(error);
       });
+      // Unlike the rest of the local data, the layers would outlive the sign-out.
+      tileSettingsStore.setState({layers: []});
       await runtime.eraseDeletedAccount(userId);
       showToast('Your account was deleted');
     },

@@ -2,12 +2,14 @@ import {useState} from 'react';
 import {useWindowDimensions, type LayoutChangeEvent} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useMapState} from '../../hooks/useMap';
+import {useIsOnline} from '../../hooks/useRuntime';
 import {sizes, spacing} from '../../styles/theme';
 
 const POINT_SHEET_HEIGHT_FRACTION = 0.56;
 
 /** The search bar with its margins. */
 const TOP_BAR_HEIGHT = spacing.md + sizes.control + spacing.sm;
+const OFFLINE_BANNER_HEIGHT = 40;
 /** The toolbar with its margin, until the bottom bar is measured. */
 const TOOLBAR_HEIGHT = 78;
 
@@ -22,6 +24,7 @@ export function useMapLayout() {
   const safeArea = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const isSheetOpen = useMapState(state => state.sheet !== null);
+  const isOnline = useIsOnline();
   const [screenHeight, setScreenHeight] = useState(windowSize.height);
   const [bottomBarHeight, setBottomBarHeight] = useState(TOOLBAR_HEIGHT);
 
@@ -34,10 +37,12 @@ export function useMapLayout() {
     };
   }
 
+  // Only above a sheet is the map so short that the banner would cover a selection.
+  const bannerHeight = isSheetOpen && !isOnline ? OFFLINE_BANNER_HEIGHT : 0;
   const sheetHeight = Math.round(screenHeight * POINT_SHEET_HEIGHT_FRACTION);
   return {
     insets: {
-      top: safeArea.top + TOP_BAR_HEIGHT,
+      top: safeArea.top + TOP_BAR_HEIGHT + bannerHeight,
       bottom: isSheetOpen ? sheetHeight : bottomBarHeight,
     },
     onScreenLayout: createLayoutHandler(setScreenHeight),
