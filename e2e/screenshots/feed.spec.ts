@@ -1,9 +1,9 @@
 import {uploadPictures} from '../../dev/demo/pictureFiles';
 import {seedComment, seedPost} from '../../dev/testing/postSeeding';
 import {createArea, createGrantee, createUser} from '../../dev/testing/seeding';
-import {deletePost} from '../../src/services/api/posts';
+import {deletePost, POST_PAGE_SIZE} from '../../src/services/api/posts';
 import {captureState} from '../support/captureState';
-import {server, test} from '../support/fixtures';
+import {expect, server, test} from '../support/fixtures';
 import {failRequests, goOffline, stallRequests} from '../support/network';
 import {getButton, getTextbox, openPointSheet} from '../support/pointScreens';
 import {openFeed} from '../support/postScreens';
@@ -42,12 +42,13 @@ test('feed and post of the demo farm', async ({openApp, demo}) => {
 test("posts in a point's sheet", async ({openApp, demo}) => {
   const page = await openApp(demo.owner);
   await openPointSheet(page, 'Long Meadow');
-  await page.getByRole('tab', {name: 'Posts 2'}).click();
+  // A real click would scroll the page to the tab while the sheet is still rising.
+  await page.getByRole('tab', {name: 'Posts 2'}).dispatchEvent('click');
   await captureState(page, 'feed/point-posts');
 
   await getButton(page, 'Close').click();
   await openPointSheet(page, 'Home Close');
-  await page.getByRole('tab', {name: 'Posts'}).click();
+  await page.getByRole('tab', {name: 'Posts'}).dispatchEvent('click');
   await page.getByText('No posts').waitFor();
   await captureState(page, 'feed/point-posts-empty');
 });
@@ -100,4 +101,34 @@ test('post with long names, which is then deleted', async ({openApp}) => {
   await deletePost(owner.api, post.id);
   await page.getByText('Post not available').waitFor();
   await captureState(page, 'feed/post-deleted');
+});
+
+test('end of a long feed', async ({openApp}) => {
+  const owner = await createUser(server, 'Oak Farm');
+  const {id: pointId} = await createArea(owner, {name: LONG_NAME});
+  const mediaIds = await uploadPictures(owner, [
+    'ploughing.mp4',
+    'wheat.jpg',
+    'bales.jpg',
+    'sheep.jpg',
+    'gate.jpg',
+  ]);
+  for (let index = 0; index <= POST_PAGE_SIZE; index++) {
+    await seedPost(owner, {pointId, mediaIds, caption: `Crop walk ${index}`});
+  }
+  const page = await openApp(owner);
+  await openFeed(page);
+  await page.getByText(`Crop walk ${POST_PAGE_SIZE}`).hover();
+  const stopFailing = await failRequests(page, 'GET /posts');
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(getButton(page, 'Retry')).toBeInViewport({timeout: 500});
+  }).toPass();
+  await captureState(page, 'feed/next-page-error');
+
+  await stopFailing();
+  await getButton(page, 'Retry').click();
+  await page.getByText('Crop walk 0').scrollIntoViewIfNeeded();
+  await captureState(page, 'feed/last-page');
 });

@@ -22,12 +22,11 @@ function ReactionChip({
   label,
   labelColor = 'text',
   iconColor = labelColor,
-  style,
   ...pressableProps
 }: ReactionChipProps) {
   const styles = useStyles();
   return (
-    <PressableSurface {...pressableProps} style={[styles.target, style]}>
+    <PressableSurface {...pressableProps} style={styles.target}>
       <View style={styles.chip}>
         <Icon name={icon} size={18} color={iconColor} />
         <AppText
@@ -68,22 +67,33 @@ export function PostReactions({post, onPressComments}: PostReactionsProps) {
         label={formatNumber(post.commentCount)}
         onPress={onPressComments}
       />
-      <ReactionChip
-        aria-label={`Show ${pointName} on the map`}
-        icon="place"
-        label={pointName}
-        labelColor="accentText"
-        onPress={showOnMap}
-        style={styles.point}
-      />
+      <View style={styles.point}>
+        <ReactionChip
+          aria-label={`Show ${pointName} on the map`}
+          icon="place"
+          label={pointName}
+          labelColor="accentText"
+          onPress={showOnMap}
+        />
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: {flexDirection: 'row', gap: spacing.sm, marginVertical: -spacing.xs},
-  target: {minHeight: sizes.touchTarget, justifyContent: 'center'},
-  point: {flexShrink: 1, marginLeft: 'auto'},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
+  target: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+  // Moves to its own line when large text leaves less than `flexBasis`.
+  point: {flexGrow: 1, flexBasis: 120, minWidth: 0, alignItems: 'flex-end'},
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
