@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useBackButton} from '../hooks/useBackButton';
 import {
@@ -50,10 +50,17 @@ function createDialogs(
  * iOS cannot present a picker while a modal is closing.
  */
 export function DialogProvider({children}: {children: ReactNode}) {
-  const [[dialog], setQueue] = useState<OpenDialog[]>([]);
+  const [queue, setQueue] = useState<OpenDialog[]>([]);
+  const [dialog] = queue;
   const [dialogs] = useState(() => createDialogs(setQueue));
   const cancelDialog = () => dialog?.close(null);
   useBackButton(dialog !== undefined, cancelDialog);
+
+  // A mutation that awaits an answer would stay pending, and its cache would poll it for ever.
+  const cancelAllDialogs = useEffectEvent(() =>
+    queue.forEach(open => open.close(null)),
+  );
+  useEffect(() => () => cancelAllDialogs(), []);
 
   return (
     <DialogsContext value={dialogs}>

@@ -54,7 +54,7 @@ export function useStartTracking() {
         await recorder.startTrack(`Track ${formatDateTime(Date.now())}`);
       }
       showRecording();
-      await offerAlwaysPermission();
+      offerAlwaysPermission().catch(showErrorToast);
     },
     onError: error => showErrorToast(error),
   });
