@@ -16,10 +16,10 @@ from hedgerow.core.orm import Base
 from hedgerow.core.settings import Settings
 from hedgerow.core.tasks import get_task_name
 from hedgerow.events.publisher import get_channel_name
-from tests.factories import create_team, create_user
 from tests.mail_fixtures import run_mail_sink
 from tests.processes import find_free_port, run_api_process
 from tests.recorders import EventRecorder, TaskRecorder
+from tests.team import insert_team, insert_user
 
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/hedgerow_test"
 DEFAULT_REDIS_URL = "redis://127.0.0.1:6379/0"
@@ -113,10 +113,12 @@ def mailbox(settings):
 
 
 @pytest.fixture
-def user(client):
-    return create_user(client, "Robin")
+def user(client, resources):
+    with resources.begin_session() as session:
+        return insert_user(client, session, "Robin")
 
 
 @pytest.fixture
-def team(client):
-    return create_team(client)
+def team(client, resources):
+    with resources.begin_session() as session:
+        return insert_team(client, session)

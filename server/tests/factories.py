@@ -30,16 +30,6 @@ class ApiUser:
     delete = partialmethod(request, "DELETE")
 
 
-@dataclass
-class Team:
-    """`editor` and `viewer` have that role on all of `owner`'s points; `stranger` has none."""
-
-    owner: ApiUser
-    editor: ApiUser
-    viewer: ApiUser
-    stranger: ApiUser
-
-
 def generate_id():
     return str(uuid4())
 
@@ -103,14 +93,6 @@ def create_share(owner, grantee, role="viewer", point=None):
     else:
         body["granteeGroupId"] = grantee["id"]
     return read_json(owner.post("/shares", json=body))
-
-
-def create_team(client):
-    team = Team(*(create_user(client, name) for name in ("Owner", "Editor", "Viewer", "Stranger")))
-    for member, role in ((team.editor, "editor"), (team.viewer, "viewer")):
-        create_friendship(team.owner, member)
-        create_share(team.owner, member, role)
-    return team
 
 
 def build_ring(west=5.0, south=52.0, size=0.01):
