@@ -84,7 +84,7 @@ const useStyles = createThemedStyles(colors => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
     marginVertical: -spacing.xs,
   },
   target: {
