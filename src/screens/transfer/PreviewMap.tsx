@@ -58,7 +58,7 @@ export function PreviewMap({bounds, outlines, pointCount}: PreviewMapProps) {
       </MapCanvas>
       {outlines.length < pointCount && (
         <AppText variant="label" color="textSecondary">
-          This picture shows a sample. All {formatNumber(pointCount)} are
+          This picture shows a sample. All {formatNumber(pointCount)} will be
           imported.
         </AppText>
       )}
