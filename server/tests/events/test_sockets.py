@@ -74,6 +74,15 @@ def test_silent_socket_is_closed(client, monkeypatch):
         assert read_close_code(socket) == 1013
 
 
+def test_idle_socket_sends_heartbeats(user, monkeypatch):
+    monkeypatch.setattr(router, "HEARTBEAT_INTERVAL_SECONDS", 0.01)
+
+    with open_socket(user) as socket:
+        event_types = [socket.receive_json()["type"] for _ in range(2)]
+
+    assert event_types == ["heartbeat", "heartbeat"]
+
+
 def test_revoked_token_cannot_connect(client, user):
     client.post("/auth/logout", json={"refreshToken": user.refresh_token})
 

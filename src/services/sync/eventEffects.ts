@@ -12,6 +12,7 @@ interface EventEffect {
 type ChangeType = Exclude<LiveEvent['type'], 'ready'>;
 
 const EFFECTS: Record<ChangeType, EventEffect> = {
+  heartbeat: {syncsPoints: false, resources: []},
   points_changed: {syncsPoints: true, resources: ['history', 'shares']},
   shares_changed: {
     syncsPoints: true,

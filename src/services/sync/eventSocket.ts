@@ -6,6 +6,8 @@ import type {OpenSocket} from '../device/types/socket';
 export type LiveEvent = Schemas['Event'];
 
 const TOKEN_INVALID_CLOSE_CODE = 4401;
+/** Two missed heartbeats, which the server sends every 20 seconds while idle. */
+export const IDLE_TIMEOUT_MS = 50_000;
 
 interface EventSocketOptions {
   openSocket: OpenSocket;
@@ -17,7 +19,8 @@ interface EventSocketOptions {
 
 /**
  * Holds one connection to `WS /events`. Resolves when an accepted connection
- * ends or `signal` aborts; rejects when the server never accepted it.
+ * ends or has no message for IDLE_TIMEOUT_MS, or when `signal` aborts. Rejects
+ * when the server never accepted it.
  */
 export function receiveEvents({
   openSocket,
@@ -35,26 +38,26 @@ export function receiveEvents({
     const socket = openSocket(url, {
       onOpen: () => socket.send(JSON.stringify({accessToken})),
       onMessage(text) {
-        isAccepted = true;
-        clearTimeout(handshakeTimer);
-        if (!signal.aborted) {
-          onEvent(JSON.parse(text));
+        if (signal.aborted) {
+          return;
         }
+        isAccepted = true;
+        clearTimeout(timer);
+        timer = setTimeout(handleTimeout, IDLE_TIMEOUT_MS);
+        onEvent(JSON.parse(text));
       },
       onClose: code =>
         endConnection(
           code === TOKEN_INVALID_CLOSE_CODE ? 'token_invalid' : 'unreachable',
         ),
     });
-    const handshakeTimer = setTimeout(
-      () => endConnection('timeout'),
-      REQUEST_TIMEOUT_MS,
-    );
+    const handleTimeout = () => endConnection('timeout');
+    let timer = setTimeout(handleTimeout, REQUEST_TIMEOUT_MS);
     const handleAbort = () => endConnection('cancelled');
     signal.addEventListener('abort', handleAbort);
 
     function endConnection(errorCode: string): void {
-      clearTimeout(handshakeTimer);
+      clearTimeout(timer);
       signal.removeEventListener('abort', handleAbort);
       socket.close();
       if (isAccepted || signal.aborted) {

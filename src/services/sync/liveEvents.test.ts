@@ -1,6 +1,7 @@
 import {createStore} from 'zustand';
 import {setAppState} from '../../../dev/testing/appState';
 import {REQUEST_TIMEOUT_MS} from '../api/client';
+import {IDLE_TIMEOUT_MS} from './eventSocket';
 import {startLiveEvents} from './liveEvents';
 
 let sockets, events, errorCodes, networkStore, stopLiveEvents;
@@ -75,6 +76,24 @@ test('a handshake that gets no answer is abandoned and retried', async () => {
 
   expect(sockets[0].close).toHaveBeenCalled();
   expect(sockets).toHaveLength(2);
+});
+
+test('a connection without messages is closed and replaced', async () => {
+  sockets[0].onMessage('{"type":"ready"}');
+
+  await jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS + 1000);
+
+  expect(sockets[0].close).toHaveBeenCalled();
+  expect(sockets).toHaveLength(2);
+});
+
+test('heartbeats keep an idle connection open', async () => {
+  for (const type of ['ready', 'heartbeat', 'heartbeat']) {
+    sockets[0].onMessage(JSON.stringify({type}));
+    await jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS - 1);
+  }
+
+  expect(sockets[0].close).not.toHaveBeenCalled();
 });
 
 test.each([

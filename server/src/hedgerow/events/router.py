@@ -18,6 +18,8 @@ from hedgerow.events.schemas import Event, EventType, SocketAuthentication
 router = APIRouter()
 
 HANDSHAKE_TIMEOUT_SECONDS = 10
+# The app cannot see protocol pings, so an idle socket sends an event of its own.
+HEARTBEAT_INTERVAL_SECONDS = 20
 
 
 @router.websocket("/events")
@@ -67,9 +69,18 @@ async def _relay_until_closed(
 
 
 async def _send_messages(websocket: WebSocket, subscriber: Subscriber) -> CloseCode:
-    while isinstance(message := await subscriber.messages.get(), str):
+    while isinstance(message := await _wait_for_message(subscriber), str):
         await websocket.send_text(message)
     return message
+
+
+async def _wait_for_message(subscriber: Subscriber) -> str | CloseCode:
+    """Return the next queued message, or a heartbeat when none arrives in time."""
+    try:
+        async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
+            return await subscriber.messages.get()
+    except TimeoutError:
+        return Event(type=EventType.HEARTBEAT).model_dump_json()
 
 
 async def _wait_for_disconnect(websocket: WebSocket) -> CloseCode:

@@ -6,6 +6,7 @@ from hedgerow.core.schemas import Schema
 
 class EventType(StrEnum):
     READY = "ready"
+    HEARTBEAT = "heartbeat"
     POINTS_CHANGED = "points_changed"
     SHARES_CHANGED = "shares_changed"
     FRIENDSHIPS_CHANGED = "friendships_changed"
