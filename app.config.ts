@@ -1,4 +1,5 @@
 import type {ExpoConfig} from 'expo/config';
+import {AndroidConfig, withAndroidManifest} from 'expo/config-plugins';
 
 const VARIANTS = {
   development: {name: 'Hedgerow Dev', id: 'app.hedgerow.dev'},
@@ -12,13 +13,37 @@ if (variantName !== 'development' && variantName !== 'production') {
   );
 }
 const variant = VARIANTS[variantName];
+const isProduction = variantName === 'production';
 
 /** Reads a setting that only a production build requires. */
 function readSetting(name: string): string | undefined {
-  if (variantName === 'production' && !process.env[name]) {
+  if (isProduction && !process.env[name]) {
     throw new Error(`${name} is required when APP_VARIANT=production.`);
   }
   return process.env[name];
+}
+
+const apiUrl = readSetting('API_URL');
+if (isProduction && !apiUrl?.startsWith('https://')) {
+  throw new Error(
+    `API_URL=${apiUrl}; expected https://, because a release build blocks cleartext HTTP.`,
+  );
+}
+
+const googleMapsKeys = {
+  ios: readSetting('GOOGLE_MAPS_IOS_KEY'),
+  android: readSetting('GOOGLE_MAPS_ANDROID_KEY'),
+};
+
+/** The compressor's MP3 encoder declares allowBackup="true", which fails the manifest merge. */
+function withBackupOverride(baseConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(baseConfig, manifestConfig => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(
+      manifestConfig.modResults,
+    );
+    application.$['tools:replace'] = 'android:allowBackup';
+    return manifestConfig;
+  });
 }
 
 const config: ExpoConfig = {
@@ -33,6 +58,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: variant.id,
     infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: !isProduction,
+      },
       NSCameraUsageDescription:
         'Take photos and videos of your plots for posts and items.',
       NSMicrophoneUsageDescription: 'Record sound with your videos.',
@@ -51,6 +80,12 @@ const config: ExpoConfig = {
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.POST_NOTIFICATIONS',
     ],
+    // Expo's template declares these. The system's pickers need no storage access.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      ...(isProduction ? ['android.permission.SYSTEM_ALERT_WINDOW'] : []),
+    ],
     adaptiveIcon: {
       foregroundImage: './src/assets/brand/adaptiveIcon.png',
       monochromeImage: './src/assets/brand/adaptiveIcon.png',
@@ -58,7 +93,8 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    'expo-localization',
+    // The text is English and the icons are not mirrored.
+    ['expo-localization', {supportsRTL: false}],
     [
       'expo-location',
       {
@@ -90,15 +126,16 @@ const config: ExpoConfig = {
     [
       'react-native-maps',
       {
-        iosGoogleMapsApiKey: readSetting('GOOGLE_MAPS_IOS_KEY'),
-        androidGoogleMapsApiKey: readSetting('GOOGLE_MAPS_ANDROID_KEY'),
+        iosGoogleMapsApiKey: googleMapsKeys.ios,
+        androidGoogleMapsApiKey: googleMapsKeys.android,
       },
     ],
   ],
   extra: {
-    apiUrl: readSetting('API_URL'),
+    apiUrl,
     apiPort: process.env.API_PORT ?? '8000',
+    googleMapsKeys,
   },
 };
 
-export default config;
+export default withBackupOverride(config);

@@ -58,6 +58,35 @@ describe('Android', () => {
   test('keeps user data out of system backups', () => {
     expect(readOutput(MANIFEST)).toContain('android:allowBackup="false"');
   });
+
+  test("overrides a library's allowBackup in the manifest merge", () => {
+    expect(readOutput(MANIFEST)).toMatch(
+      /<application [^>]*tools:replace="android:allowBackup"/,
+    );
+  });
+
+  test.each([
+    'READ_EXTERNAL_STORAGE',
+    'WRITE_EXTERNAL_STORAGE',
+    'SYSTEM_ALERT_WINDOW',
+  ])('removes the unused %s permission', permission => {
+    expect(readOutput(MANIFEST)).toMatch(
+      new RegExp(`permission\\.${permission}"[^>]*tools:node="remove"`),
+    );
+  });
+
+  test('allows cleartext HTTP in debug builds only', () => {
+    expect(readOutput(MANIFEST)).not.toContain('usesCleartextTraffic');
+    expect(readOutput('android/app/src/debug/AndroidManifest.xml')).toContain(
+      'android:usesCleartextTraffic="true"',
+    );
+  });
+
+  test('keeps the left-to-right layout', () => {
+    expect(readOutput('android/app/src/main/res/values/strings.xml')).toMatch(
+      /name="ExpoLocalization_supportsRTL"[^>]*>false</,
+    );
+  });
 });
 
 describe('iOS', () => {
@@ -78,6 +107,15 @@ describe('iOS', () => {
       /<key>UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*\s*<string>location</,
     );
   });
+
+  test.each(['NSAllowsArbitraryLoads', 'NSAllowsLocalNetworking'])(
+    'allows no cleartext HTTP through %s',
+    key => {
+      expect(readOutput(INFO_PLIST)).toMatch(
+        new RegExp(`<key>${key}</key>\\s*<false/>`),
+      );
+    },
+  );
 
   test('starts Google Maps with its key', () => {
     expect(readOutput('ios/Hedgerow/AppDelegate.swift')).toContain(
