@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {BAR_MAX_FONT_SCALE, spacing} from '../styles/theme';
+import {BAR_MAX_FONT_SCALE, spacing, type TextVariant} from '../styles/theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {IconButton} from './IconButton';
@@ -9,6 +9,24 @@ import {IconButton} from './IconButton';
 interface HeaderProps {
   title: string;
   action?: ReactNode;
+}
+
+interface HeaderTitleProps {
+  variant: TextVariant;
+  isCentered?: boolean;
+  children: ReactNode;
+}
+
+function HeaderTitle(props: HeaderTitleProps) {
+  return (
+    <AppText
+      role="heading"
+      numberOfLines={2}
+      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      style={styles.title}
+      {...props}
+    />
+  );
 }
 
 /** The large title of a tab's first screen. `title` may be the wordmark. */
@@ -21,14 +39,7 @@ export function TabHeader({
 }) {
   return (
     <View style={styles.bar}>
-      <AppText
-        role="heading"
-        variant="screenTitle"
-        numberOfLines={1}
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        style={styles.title}>
-        {title}
-      </AppText>
+      <HeaderTitle variant="screenTitle">{title}</HeaderTitle>
       {action}
     </View>
   );
@@ -44,14 +55,7 @@ export function DetailHeader({title, action}: HeaderProps) {
         accessibilityLabel="Back"
         onPress={navigation.goBack}
       />
-      <AppText
-        role="heading"
-        variant="sheetTitle"
-        numberOfLines={2}
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        style={styles.title}>
-        {title}
-      </AppText>
+      <HeaderTitle variant="sheetTitle">{title}</HeaderTitle>
       {action}
     </View>
   );
@@ -68,15 +72,9 @@ export function FormHeader({title, action}: HeaderProps) {
         shape="pill"
         onPress={navigation.goBack}
       />
-      <AppText
-        role="heading"
-        variant="bodyStrong"
-        isCentered
-        numberOfLines={2}
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        style={styles.title}>
+      <HeaderTitle variant="bodyStrong" isCentered>
         {title}
-      </AppText>
+      </HeaderTitle>
       {action}
     </View>
   );
