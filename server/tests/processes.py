@@ -71,7 +71,7 @@ def run_process(command, port=None, **options):
 def run_api_process(settings):
     """Run the production entry and yield its base URL."""
     port = find_free_port()
-    command = [sys.executable, "-m", "uvicorn", "hedgerow.main:app", f"--port={port}"]
+    command = [sys.executable, "-m", "hedgerow", f"--port={port}"]
     with run_process(command, port, env=build_environment(settings)):
         yield f"http://127.0.0.1:{port}"
 

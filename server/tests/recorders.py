@@ -15,7 +15,7 @@ class TaskRecorder:
         self.tasks_by_name = tasks_by_name
         self.messages = []
 
-    def record(self, name, args, kwargs):
+    def record(self, name, args, kwargs, headers):
         self.messages.append(json.dumps([name, args, kwargs]))
 
     def run_all(self):

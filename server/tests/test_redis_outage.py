@@ -19,13 +19,20 @@ from tests.processes import (
 from tests.sockets import open_socket
 
 # One process, with the scheduler on a thread, so that killing it leaves no child behind.
+# It stops Redis during its first task, which is then unacknowledged.
 WORKER_SCRIPT = """
 from datetime import timedelta
 from threading import Thread
 from celery.beat import Service
+from celery.signals import task_prerun
+from redis import Redis
 from hedgerow.celery_app import TASKS, send_pending_mail
 TASKS[send_pending_mail] = timedelta(seconds=1)
 from hedgerow.worker import app
+@task_prerun.connect
+def stop_redis(**_):
+    task_prerun.disconnect(stop_redis)
+    Redis.from_url(app.conf.broker_url).shutdown(nosave=True)
 Thread(target=Service(app, scheduler_cls="celery.beat:Scheduler").start).start()
 app.worker_main(["worker", "--pool=solo", "--without-mingle", "--loglevel=INFO"])
 """
@@ -80,8 +87,7 @@ def test_mail_goes_out_once_redis_is_back(
             log_file = stack.enter_context(log_path.open("w"))
             environment = build_environment(outage_settings)
             stack.enter_context(run_process(command, env=environment, stderr=log_file))
-            wait_until(lambda: "succeeded" in log_path.read_text())
-        wait_until(lambda: "Connection to broker lost" in log_path.read_text())
+            wait_until(lambda: "Connection to broker lost" in log_path.read_text())
 
         read_json(outage_client.post("/auth/password-reset", json={"email": user.email}))
         assert mailbox == []

@@ -1,4 +1,4 @@
-"""Production API entry: `uvicorn hedgerow.main:app`."""
+"""The ASGI application of each production API process."""
 
 from hedgerow.app import create_app
 from hedgerow.core.request_logging import configure_logging

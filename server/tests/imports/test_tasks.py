@@ -4,6 +4,7 @@ from uuid import UUID
 
 import pytest
 from sqlalchemy import update
+from sqlalchemy.exc import OperationalError
 
 from hedgerow.core.orm import get_current_time
 from hedgerow.imports import jobs, staging
@@ -76,6 +77,21 @@ def test_failure_in_a_later_batch_rolls_back_the_earlier_ones(user, tasks, monke
 
     assert (result["status"], result["failure"]) == ("failed", "internal_error")
     assert list_points(user) == []
+
+
+def test_commit_that_loses_its_connection_is_resumed(user, tasks, resources, monkeypatch):
+    def lose_connection(session, user_id, points):
+        raise OperationalError("INSERT", None, ConnectionError("connection lost"))
+
+    import_id = preview_file(user, tasks)["id"]
+    user.post(f"/imports/{import_id}/commit", json={})
+    with monkeypatch.context() as patch:
+        patch.setattr(jobs, "link_media", lose_connection)
+        with pytest.raises(OperationalError):
+            tasks.run_all()
+
+    update_imports(resources, leased_at=get_current_time() - jobs.LEASE_DURATION)
+    assert resume_imports(user, tasks, import_id) == "committed"
 
 
 def test_abandoned_import_expires_with_its_file(user, tasks, resources):

@@ -1,3 +1,5 @@
+import aiosmtplib
+
 from hedgerow.mail.tasks import send_pending_mail
 from tests.mail_fixtures import run_mail_sink
 from tests.processes import run_in_parallel
@@ -25,3 +27,19 @@ def test_parallel_and_repeated_runs_send_each_mail_once(user, resources, mailbox
     send_pending_mail(resources)
 
     assert len(mailbox) == 2
+
+
+def test_mail_that_is_sent_again_keeps_its_message_id(user, resources, monkeypatch):
+    message_ids = []
+
+    async def lose_the_reply(message, **options):
+        message_ids.append(message["Message-ID"])
+        raise aiosmtplib.SMTPServerDisconnected("Connection lost")
+
+    monkeypatch.setattr(aiosmtplib, "send", lose_the_reply)
+    request_mail(user)
+
+    send_pending_mail(resources)
+    send_pending_mail(resources)
+
+    assert message_ids == [message_ids[0]] * 2

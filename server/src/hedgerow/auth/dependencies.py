@@ -6,6 +6,7 @@ from uuid import UUID
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import Connection
+from sqlalchemy.exc import DBAPIError
 
 from hedgerow.auth.token_families import require_active_family
 from hedgerow.auth.tokens import TokenClaims, TokenKind, decode_token
@@ -41,7 +42,14 @@ def open_read_connection(resources: Resources, claims: TokenClaims) -> Iterator[
     request takes one turn in the thread pool instead of three.
     """
     with resources.read_engine.connect() as connection:
-        require_active_family(connection, claims)
+        try:
+            require_active_family(connection, claims)
+        except DBAPIError as error:
+            if not error.connection_invalidated:
+                raise
+            # MySQL closed the connection while it was in the pool. The next statement reconnects.
+            connection.rollback()
+            require_active_family(connection, claims)
         yield connection
 
 

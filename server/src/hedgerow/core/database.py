@@ -1,7 +1,7 @@
 import logging
 from collections.abc import Callable
 
-from sqlalchemy import Engine, create_engine
+from sqlalchemy import Engine, create_engine, exc
 from sqlalchemy.orm import Session
 
 logger = logging.getLogger(__name__)
@@ -13,6 +13,8 @@ POOL_OVERFLOW = 8
 CONNECTION_LIFETIME_SECONDS = 240
 MAX_GROUP_CONCAT_BYTES = 16 * 1024 * 1024
 AFTER_COMMIT_KEY = "after_commit"
+# A lost connection, a deadlock, a lock timeout or an exhausted pool: a later attempt can succeed.
+TRANSIENT_DATABASE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 
 def create_database_engine(database_url: str, isolation_level: str = "READ COMMITTED") -> Engine:
@@ -24,6 +26,8 @@ def create_database_engine(database_url: str, isolation_level: str = "READ COMMI
         pool_size=POOL_SIZE,
         max_overflow=POOL_OVERFLOW,
         pool_recycle=CONNECTION_LIFETIME_SECONDS,
+        # `open_read_connection` retries instead, which saves the busiest reads a round trip.
+        pool_pre_ping=isolation_level != "AUTOCOMMIT",
         hide_parameters=True,
         connect_args={
             "charset": "utf8mb4",

@@ -7,10 +7,12 @@ from typing import Any
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
 from hedgerow.core import errors
+from hedgerow.core.database import TRANSIENT_DATABASE_ERRORS
+from hedgerow.core.request_logging import REQUEST_ID_HEADER, current_request_id
+from hedgerow.core.tracebacks import describe_exception
 
 logger = logging.getLogger(__name__)
 
@@ -73,12 +75,15 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
         return build_error_response(_convert_http_exception(error))
 
-    @app.exception_handler(exc.OperationalError)
-    @app.exception_handler(exc.TimeoutError)
-    async def handle_database_error(request: Request, error: exc.SQLAlchemyError) -> JSONResponse:
-        logger.error("Database operation failed: %s", error)
+    async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
+        logger.error("Database operation failed: %s", describe_exception(error.__cause__ or error))
         return build_error_response(errors.ServiceUnavailableError("The database is unavailable."))
+
+    for error_class in TRANSIENT_DATABASE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_error)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return build_error_response(errors.InternalError("Internal server error."))
+        # This handler runs outside the middleware that adds the header.
+        headers = {REQUEST_ID_HEADER: current_request_id.get()}
+        return build_error_response(errors.InternalError("Internal server error.", headers=headers))

@@ -2,28 +2,45 @@ import logging
 import secrets
 import time
 from contextvars import ContextVar
+from types import TracebackType
 from urllib.parse import quote
 
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from hedgerow.core.tracebacks import format_traceback
+
+LOG_FORMAT = "%(asctime)s %(levelname)s [%(request_id)s] %(message)s"
+REQUEST_ID_HEADER = "X-Request-ID"
+
 logger = logging.getLogger(__name__)
 current_request_id: ContextVar[str] = ContextVar("request_id", default="-")
 
 
-def _add_request_id(record: logging.LogRecord) -> bool:
-    record.request_id = current_request_id.get()
-    return True
+ExceptionInfo = tuple[type[BaseException] | None, BaseException | None, TracebackType | None]
+
+
+class LogFormatter(logging.Formatter):
+    """Adds the request id, and leaves exception messages out."""
+
+    def format(self, record: logging.LogRecord) -> str:
+        record.request_id = current_request_id.get()
+        return super().format(record)
+
+    def formatException(self, exception_info: ExceptionInfo) -> str:  # noqa: N802
+        _, error, _ = exception_info
+        return format_traceback(error) if error else ""
 
 
 def configure_logging(level: int | str = logging.INFO) -> None:
     handler = logging.StreamHandler()
-    handler.addFilter(_add_request_id)
-    logging.basicConfig(
-        format="%(asctime)s %(levelname)s [%(request_id)s] %(message)s", handlers=[handler]
-    )
+    handler.setFormatter(LogFormatter(LOG_FORMAT))
+    logging.basicConfig(handlers=[handler])
     logging.getLogger("hedgerow").setLevel(level)
-    # Uvicorn's access log includes query strings, which hold search text and sign-in codes.
+    # Uvicorn logs unhandled exceptions, by default with a handler of its own.
+    logging.getLogger("uvicorn").handlers.clear()
+    logging.getLogger("uvicorn").propagate = True
+    # Its access log includes query strings, which hold search text and sign-in codes.
     logging.getLogger("uvicorn.access").disabled = True
 
 
@@ -47,7 +64,7 @@ class RequestLoggingMiddleware:
             nonlocal status_code
             if message["type"] == "http.response.start":
                 status_code = message["status"]
-                MutableHeaders(scope=message).append("X-Request-ID", request_id)
+                MutableHeaders(scope=message).append(REQUEST_ID_HEADER, request_id)
             await send(message)
 
         try:

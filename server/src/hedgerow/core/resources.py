@@ -13,7 +13,6 @@ from hedgerow.core.settings import Settings
 
 # Short, so that a write still answers promptly while Redis is unresponsive.
 REDIS_TIMEOUTS = {"socket_timeout": 0.5, "socket_connect_timeout": 0.5}
-TASK_REDELIVERY_SECONDS = 15 * 60
 
 
 class Resources:
@@ -62,7 +61,9 @@ def _create_celery_client(settings: Settings) -> Celery:
             **REDIS_TIMEOUTS,
             "max_retries": 0,
             "global_keyprefix": settings.redis_key_prefix,
-            "visibility_timeout": TASK_REDELIVERY_SECONDS,
+            # Periodic tasks repeat lost work instead. With the emulation, a Celery 5.7 worker
+            # exits if Redis stops while it holds an unacknowledged task.
+            "ack_emulation": False,
         },
         broker_connection_max_retries=None,
         task_publish_retry=False,

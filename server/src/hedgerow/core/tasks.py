@@ -6,6 +6,7 @@ from typing import Concatenate, ParamSpec
 from sqlalchemy.orm import Session
 
 from hedgerow.core.database import run_after_commit
+from hedgerow.core.request_logging import current_request_id
 from hedgerow.core.resources import Resources, get_session_resources
 
 TaskParameters = ParamSpec("TaskParameters")
@@ -28,4 +29,5 @@ def enqueue_task(
     database for a periodic task to find.
     """
     celery = get_session_resources(session).celery
-    run_after_commit(session, lambda: celery.send_task(get_task_name(task), args, kwargs))
+    name, headers = get_task_name(task), {"request_id": current_request_id.get()}
+    run_after_commit(session, lambda: celery.send_task(name, args, kwargs, headers=headers))

@@ -5,6 +5,7 @@ import resource
 import sys
 from pathlib import Path
 
+from hedgerow.core.tracebacks import format_traceback
 from hedgerow.imports.conversion.preview import PreviewBuilder
 from hedgerow.imports.errors import InputRequiredError, UnreadableFileError
 from hedgerow.imports.reading.formats import read_layers
@@ -33,10 +34,19 @@ def convert_file(path: Path, options: ImportOptions, features_path: Path) -> Imp
     return report
 
 
+def _limit_memory() -> None:
+    """Apply `MAX_MEMORY_BYTES`, unless the worker's own limit is lower."""
+    limit_bytes, _ = resource.getrlimit(resource.RLIMIT_DATA)
+    if limit_bytes == resource.RLIM_INFINITY or limit_bytes > MAX_MEMORY_BYTES:
+        resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
+
+
 def main() -> None:
     gc.disable()  # Collections take a quarter of the time, and the process is short-lived.
+    # The worker logs this, and not standard error, where GDAL's warnings quote positions.
+    sys.excepthook = lambda _type, error, _traceback: print(format_traceback(error))
     if sys.platform == "linux":
-        resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
+        _limit_memory()
     path, features_path = map(Path, sys.argv[1:])
     options = ImportOptions.model_validate_json(sys.stdin.buffer.read())
     sys.stdout.buffer.write(convert_file(path, options, features_path).model_dump_json().encode())

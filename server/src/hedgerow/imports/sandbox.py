@@ -41,7 +41,7 @@ def run_converter(
         except subprocess.TimeoutExpired:
             return ImportReport(failure=FailureCode.TOO_COMPLEX)
     if process.returncode != 0:
-        logger.error("Converter exit code %d: %s", process.returncode, process.stderr[-2000:])
+        logger.error("Converter exit code %d:\n%s", process.returncode, process.stdout.decode())
         return ImportReport(failure=FailureCode.CORRUPT)
     return ImportReport.model_validate_json(process.stdout)
 

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from hedgerow.core.database import TRANSIENT_DATABASE_ERRORS
 from hedgerow.core.orm import get_current_time
 from hedgerow.core.resources import Resources
 from hedgerow.core.tasks import enqueue_task
@@ -34,6 +35,8 @@ def process_import(resources: Resources, import_id: UUID) -> None:
     run_job = jobs.create_points if job.is_confirmed else jobs.read_upload
     try:
         run_job(resources, job)
+    except TRANSIENT_DATABASE_ERRORS:
+        raise  # The job is resumed when its lease expires.
     except Exception:
         logger.exception("Import %s failed.", import_id)
         jobs.save_report(resources, job, failure_report)

@@ -2,7 +2,7 @@ import asyncio
 import logging
 from datetime import timedelta
 from email.message import EmailMessage
-from email.utils import format_datetime, make_msgid, parseaddr
+from email.utils import format_datetime, parseaddr
 from uuid import UUID
 
 import aiosmtplib
@@ -51,7 +51,9 @@ def _send_mail(session: Session, settings: Settings, mail_id: UUID) -> None:
     message["To"] = session.get_one(UserRecord, mail.recipient_id).email
     message["Subject"] = mail.subject
     message["Date"] = format_datetime(mail.created_at)
-    message["Message-ID"] = make_msgid(domain=parseaddr(settings.mail_sender)[1].split("@")[-1])
+    # A crash before the commit sends the mail again; with the same id, mail services drop the copy.
+    sender_domain = parseaddr(settings.mail_sender)[1].split("@")[-1]
+    message["Message-ID"] = f"<{mail.id.hex}@{sender_domain}>"
     message.set_content(mail.body)
     asyncio.run(
         aiosmtplib.send(
