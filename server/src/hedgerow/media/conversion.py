@@ -4,9 +4,10 @@ import os
 from pathlib import Path
 
 from hedgerow.core.uploads import Upload, check_upload_size
-from hedgerow.media.formats import BINARY, GIF, Content, detect_format
+from hedgerow.media.formats import BINARY, GIF, TIFF, Content, detect_format
 from hedgerow.media.images import convert_image
 from hedgerow.media.limits import MAX_BYTES, MAX_DURATION_SEC, RejectedFileError
+from hedgerow.media.location_tags import erase_tiff_gps, erase_xmp
 from hedgerow.media.schemas import MediaKind
 from hedgerow.media.videos import convert_video
 
@@ -27,9 +28,12 @@ def convert_upload(
     check_upload_size(upload.size_bytes, MAX_BYTES[declared_kind or stored_format.kind])
 
     content: Content | None = Content(stored_format)
-    # Conversion would drop a GIF's animation, and a GIF has no location to remove.
-    is_attached_gif = stored_format == GIF and declared_kind == MediaKind.FILE
-    if stored_format.kind == MediaKind.IMAGE and not is_attached_gif:
+    if stored_format == TIFF:
+        erase_tiff_gps(upload.path)
+        erase_xmp(upload.path)
+    elif stored_format == GIF and declared_kind == MediaKind.FILE:
+        erase_xmp(upload.path)  # Conversion would drop the animation.
+    elif stored_format.kind == MediaKind.IMAGE:
         content = convert_image(upload.path, output_path, stored_format)
     elif stored_format.kind == MediaKind.VIDEO:
         content = convert_video(upload.path, output_path, stored_format)

@@ -37,6 +37,7 @@ WEBP = StoredFormat(MediaKind.IMAGE, "image/webp", "WEBP", (".webp",))
 MP4 = StoredFormat(MediaKind.VIDEO, "video/mp4", "mp4", (".mp4", ".m4v"))
 QUICKTIME = StoredFormat(MediaKind.VIDEO, "video/quicktime", "mov", (".mov",))
 WEBM = StoredFormat(MediaKind.VIDEO, "video/webm", "webm", (".webm",))
+TIFF = StoredFormat(MediaKind.FILE, "image/tiff")
 PDF = StoredFormat(MediaKind.FILE, "application/pdf")
 BINARY = StoredFormat(MediaKind.FILE, "application/octet-stream")
 
@@ -49,6 +50,7 @@ FORMATS_BY_SIGNATURE = {
     rb"....ftypqt  |\x00...(moov|mdat|wide)": QUICKTIME,
     rb"....ftyp(iso|mp4|mmp4|avc1|M4V|3g[p2]|MSNV|XAVC|dash)": MP4,
     rb"\x1a\x45\xdf\xa3.*webm": WEBM,
+    rb"II[*+]\x00|MM\x00[*+]": TIFF,
     rb"%PDF-": PDF,
 }
 

@@ -7,7 +7,7 @@ from pillow_heif import register_heif_opener
 from hedgerow.media.formats import JPEG, Content, StoredFormat, is_media_box_truncated
 from hedgerow.media.limits import (
     MAX_PIXEL_COUNT,
-    RejectedFileError,
+    DamagedPhotoError,
     TooManyPixelsError,
     check_pixel_count,
 )
@@ -19,11 +19,6 @@ DECODERS = ("JPEG", "PNG", "GIF", "WEBP", "AVIF", "HEIF")
 # Everything else, EXIF, XMP and comments included, can hold a location.
 KEPT_INFO_KEYS = ("icc_profile", "transparency")
 ENCODING_QUALITY = 88
-
-
-class DamagedPhotoError(RejectedFileError):
-    def __init__(self) -> None:
-        super().__init__("This photo is damaged or incomplete.")
 
 
 def convert_image(source_path: Path, output_path: Path, stored_format: StoredFormat) -> Content:

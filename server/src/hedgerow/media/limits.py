@@ -22,6 +22,11 @@ class RejectedFileError(ValidationFailedError):
         super().__init__({"file": reason})
 
 
+class DamagedPhotoError(RejectedFileError):
+    def __init__(self) -> None:
+        super().__init__("This photo is damaged or incomplete.")
+
+
 class TooManyPixelsError(RejectedFileError):
     def __init__(self) -> None:
         super().__init__(f"This is over the limit of {MAX_PIXEL_COUNT // 1_000_000} megapixels.")
