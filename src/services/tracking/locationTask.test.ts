@@ -4,6 +4,7 @@ import {createUser} from '../../../dev/testing/seeding';
 import {restartProcess} from '../../../dev/testing/testDevice';
 import {openTestWorkspace} from '../../../dev/testing/testWorkspace';
 import {emitWalk, readServerTracks} from '../../../dev/testing/tracks';
+import {getDurationMs} from '../../utils/tracking/recording';
 import {logIn} from '../api/auth';
 import {getRuntime} from '../runtime';
 import {defineLocationTask} from './locationTask';
@@ -52,6 +53,21 @@ test('a process launched only for the task continues the track', async () => {
   await emitWalk(location, 100);
 
   expect((await readRecording(runtime)).distanceM).toBeCloseTo(200);
+});
+
+test('the hour before the system relaunches the app is not in the duration', async () => {
+  const {lastFixAt} = location;
+  const durationMs = getDurationMs(await readRecording(app.runtime), lastFixAt);
+  jest.spyOn(Date, 'now').mockReturnValue(lastFixAt + 3_600_000);
+  const runtime = launchHeadless();
+
+  await emitWalk(location, 100);
+
+  const recording = await readRecording(runtime);
+  expect(recording).toMatchObject({state: 'recording', segmentCount: 2});
+  expect(getDurationMs(recording, location.lastFixAt)).toBe(
+    durationMs + 10_000,
+  );
 });
 
 test('it records while secure storage is unreadable', async () => {

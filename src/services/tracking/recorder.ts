@@ -33,6 +33,7 @@ export class TrackRecorder {
     hasWriteFailed: false,
   }));
   private readonly enqueue = createSerialQueue();
+  private readonly launchedAt = Date.now();
   /** True once this process has started the task or received fixes from it. */
   private isTaskAlive = false;
 
@@ -100,7 +101,7 @@ export class TrackRecorder {
       this.isTaskAlive = true;
       try {
         const points = await this.tracks.updateActiveTrack(recording =>
-          applyFixes(recording, fixes),
+          applyFixes(recording, fixes, this.launchedAt),
         );
         this.store.setState(({route}) => ({
           route: route && extendRoute(route, points),

@@ -1,6 +1,6 @@
 import {randomUUID} from 'expo-crypto';
 import {getDurationMs, getLastActivityAt} from '../../utils/tracking/recording';
-import {ApiError, hasErrorCode} from '../api/apiError';
+import {ApiError, hasErrorCode, ignoreNotFound} from '../api/apiError';
 import type {ApiClient} from '../api/client';
 import {
   addTrackPoints,
@@ -29,13 +29,7 @@ export async function removeServerTrack(
   {api, serverTracks}: TrackStorage,
   trackId: string,
 ): Promise<void> {
-  try {
-    await deleteTrack(api, trackId);
-  } catch (error) {
-    if (!hasErrorCode(error, 'not_found')) {
-      throw error;
-    }
-  }
+  await deleteTrack(api, trackId).catch(ignoreNotFound);
   await serverTracks.removeTrack(trackId);
 }
 

@@ -65,6 +65,14 @@ test('an interruption ends the duration at the last fix', () => {
   expect(paused).toMatchObject({elapsedMs: 10_000, endedAt: 10_000});
 });
 
+test('a loss of signal while the app runs counts in the duration', () => {
+  const first = walk(startRecording(0), 0);
+
+  const {recording} = walk(first.recording, 10 * MINUTE_MS);
+
+  expect(getDurationMs(recording, 11 * MINUTE_MS)).toBe(11 * MINUTE_MS);
+});
+
 test('a clock that was set back gives no negative duration', () => {
   const saved = saveRecording(startRecording(MINUTE_MS), 0);
 

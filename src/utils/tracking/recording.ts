@@ -1,5 +1,10 @@
 import type {LocationFix} from '../../types/location';
-import {createSamplerState, sampleFix, type SamplerState} from './sampler';
+import {
+  createSamplerState,
+  MAX_GAP_MS,
+  sampleFix,
+  type SamplerState,
+} from './sampler';
 
 export const MAX_TRACK_NAME_LENGTH = 60;
 /** The server's limit: 11 days of driving at one point per second. */
@@ -92,10 +97,31 @@ export function saveRecording(recording: Recording, now: number): Recording {
   return {...paused, state: 'saved', pauseReason: null};
 }
 
-/** Samples `fixes`, oldest first. Only a track in the state recording changes. */
+/** A gap that began before `launchedAt` is time in which the app was not running, so it counts as a pause. */
+function excludeDowntime(
+  recording: Recording,
+  {timestamp}: LocationFix,
+  launchedAt: number,
+): Recording {
+  const lastActivityAt = getLastActivityAt(recording);
+  if (
+    lastActivityAt >= launchedAt ||
+    timestamp - lastActivityAt <= MAX_GAP_MS
+  ) {
+    return recording;
+  }
+  const paused = pauseRecording(recording, 'interrupted', timestamp);
+  return resumeRecording(paused, timestamp);
+}
+
+/**
+ * Samples `fixes`, oldest first. Only a track in the state recording changes.
+ * `launchedAt` is when the process that received them started.
+ */
 export function applyFixes(
   initialRecording: Recording,
   fixes: LocationFix[],
+  launchedAt = initialRecording.startedAt,
 ): {recording: Recording; points: RecordedPoint[]} {
   let recording = initialRecording;
   const points: RecordedPoint[] = [];
@@ -103,6 +129,7 @@ export function applyFixes(
     if (recording.state !== 'recording') {
       break;
     }
+    recording = excludeDowntime(recording, fix, launchedAt);
     const {state: sampler, sample} = sampleFix(recording.sampler, fix);
     recording = {...recording, sampler};
     if (sample) {

@@ -4,7 +4,7 @@ import {measureDistance} from './haversine';
 export const MAX_ACCURACY_M = 50;
 const MIN_MOVEMENT_M = 5;
 const SAMPLE_INTERVAL_MS = 5000;
-const MAX_GAP_MS = 120_000;
+export const MAX_GAP_MS = 120_000;
 const MAX_SPEED_M_PER_S = 60;
 const MAX_SPIKE_DURATION_MS = 10_000;
 
