@@ -1,8 +1,10 @@
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
-import type {PointMatch, SearchScopes} from '../types/search';
+import type {CachedPoint} from '../types/point';
+import type {SearchScopes} from '../types/search';
 import {
   createDateKeyCache,
+  findMatchingField,
   searchPoints,
   sortPointsByName,
 } from '../utils/search/pointSearch';
@@ -22,7 +24,7 @@ export function useSearchScopes(): [
 export function usePointSearch(
   text: string,
   {textScope, ownerScope}: SearchScopes,
-): PointMatch[] {
+) {
   const points = usePoints();
   const {formatCalendarDate} = useFormatters();
   const sortedPoints = useMemo(() => sortPointsByName(points), [points]);
@@ -30,8 +32,11 @@ export function usePointSearch(
     () => createDateKeyCache(formatCalendarDate),
     [formatCalendarDate],
   );
-  return useMemo(
-    () => searchPoints(sortedPoints, {text, textScope, ownerScope, getDateKey}),
-    [sortedPoints, text, textScope, ownerScope, getDateKey],
-  );
+  return useMemo(() => {
+    const options = {text, textScope, ownerScope, getDateKey};
+    return {
+      matches: searchPoints(sortedPoints, options),
+      findField: (point: CachedPoint) => findMatchingField(point, options),
+    };
+  }, [sortedPoints, text, textScope, ownerScope, getDateKey]);
 }

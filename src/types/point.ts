@@ -1,9 +1,12 @@
 import type {Point, Role} from './api';
 
-/** A point's text as search compares it. `values` is parallel to the point's `fields`. */
+/** A point's text as search compares it. */
 export interface PointSearchKeys {
   name: string;
-  values: string[];
+  /** One line per field, so that one comparison covers all of them. */
+  values: string;
+  /** The values of the date fields, which also match as the locale shows them. */
+  dates: string[];
 }
 
 /** A point as the phone holds it, with the signed-in user's role. */

@@ -33,9 +33,8 @@ export function PointPicker({
   const owners = useOwners();
   const padding = useContentPadding();
   const [text, setText] = useState('');
-  const matches = usePointSearch(text, {textScope: 'name', ownerScope: 'all'})
-    .map(match => match.point)
-    .filter(point => canEditPoint(point.role));
+  const search = usePointSearch(text, {textScope: 'name', ownerScope: 'all'});
+  const matches = search.matches.filter(point => canEditPoint(point.role));
   useBackButton(true, onCancel);
 
   const cancelButton = (

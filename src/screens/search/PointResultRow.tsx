@@ -1,8 +1,7 @@
 import {useFormatters} from '../../hooks/useFormatters';
 import {useShowPoint} from '../../hooks/useMap';
 import type {PointField} from '../../types/api';
-import type {CachedOwner} from '../../types/point';
-import type {PointMatch} from '../../types/search';
+import type {CachedOwner, CachedPoint} from '../../types/point';
 import type {Formatters} from '../../utils/formatting';
 import {OwnerSwatch} from '../map/OwnerSwatch';
 import {ResultRow} from './ResultRow';
@@ -15,8 +14,11 @@ function formatValue({type, value}: PointField, formatters: Formatters) {
   return type === 'number' ? formatters.formatDecimal(text) : text;
 }
 
-interface PointResultRowProps extends PointMatch {
+interface PointResultRowProps {
   query: string;
+  point: CachedPoint;
+  /** The field whose value matches, when the name does not. */
+  field: PointField | undefined;
   owner: CachedOwner | undefined;
 }
 

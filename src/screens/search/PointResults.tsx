@@ -8,7 +8,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useOwners} from '../../hooks/usePoints';
 import {usePointSearch, useSearchScopes} from '../../hooks/usePointSearch';
 import {spacing} from '../../styles/theme';
-import type {PointMatch} from '../../types/search';
+import type {CachedPoint} from '../../types/point';
 import {NoPointsFound} from './NoPointsFound';
 import {PointResultRow} from './PointResultRow';
 import {SearchScopeControls} from './SearchScopeControls';
@@ -24,9 +24,9 @@ export function PointResults({
   isEmptyStateHidden,
   onSearchPlaces,
 }: PointResultsProps) {
-  const list = useRef<FlashListRef<PointMatch>>(null);
+  const list = useRef<FlashListRef<CachedPoint>>(null);
   const [scopes] = useSearchScopes();
-  const matches = usePointSearch(query, scopes);
+  const {matches, findField} = usePointSearch(query, scopes);
   const owners = useOwners();
   const padding = useContentPadding();
   const {formatCount} = useFormatters();
@@ -42,7 +42,7 @@ export function PointResults({
     <FlashList
       ref={list}
       data={matches}
-      keyExtractor={({point}) => point.id}
+      keyExtractor={point => point.id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{disabled: true}}
@@ -62,9 +62,10 @@ export function PointResults({
       }
       renderItem={({item}) => (
         <PointResultRow
-          {...item}
+          point={item}
+          field={findField(item)}
           query={query}
-          owner={owners.find(owner => owner.id === item.point.ownerId)}
+          owner={owners.find(owner => owner.id === item.ownerId)}
         />
       )}
     />

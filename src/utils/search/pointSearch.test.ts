@@ -2,6 +2,7 @@ import {toCachedPoint} from '../../services/sync/cachedPoint';
 import {createFormatters} from '../formatting';
 import {
   createDateKeyCache,
+  findMatchingField,
   searchPoints,
   sortPointsByName,
 } from './pointSearch';
@@ -16,15 +17,14 @@ function buildPoint(name, fields = [], role = 'owner') {
   return toCachedPoint({name, fields}, role);
 }
 
+function buildOptions(text, scopes = {}) {
+  const getDateKey = createDateKeyCache(formatCalendarDate);
+  return {text, textScope: 'both', ownerScope: 'all', getDateKey, ...scopes};
+}
+
 function findNames(points, text, scopes = {}) {
-  const matches = searchPoints(sortPointsByName(points), {
-    text,
-    textScope: 'both',
-    ownerScope: 'all',
-    getDateKey: createDateKeyCache(formatCalendarDate),
-    ...scopes,
-  });
-  return matches.map(match => match.point.name);
+  const options = buildOptions(text, scopes);
+  return searchPoints(sortPointsByName(points), options).map(({name}) => name);
 }
 
 const WHEAT = {type: 'text', value: 'Winter wheat'};
@@ -118,3 +118,27 @@ test.each(['null', 'abc', 'photos'])(
     expect(findNames([buildPoint('Glebe', fields)], text)).toEqual([]);
   },
 );
+
+test('no match spans two values', () => {
+  const points = [buildPoint('Glebe', [WHEAT, WHEAT])];
+
+  expect(findNames(points, 'wheat winter')).toEqual([]);
+});
+
+test.each([
+  ['gate', 'Notes'],
+  ['12,5', 'Yield'],
+  ['14 oct', 'Sown'],
+  ['wet', undefined],
+])('the field shown for %j is %s', (text, expectedLabel) => {
+  const point = buildPoint('Wet Glebe', [
+    {label: 'Cut', type: 'date', value: null},
+    {label: 'Notes', type: 'text', value: 'Wet corner\nby the gate'},
+    {label: 'Yield', type: 'number', value: '12.5'},
+    {label: 'Sown', type: 'date', value: '2026-10-14'},
+  ]);
+
+  expect(findMatchingField(point, buildOptions(text))?.label).toBe(
+    expectedLabel,
+  );
+});

@@ -1,17 +1,28 @@
 import type {Point, PointField} from '../../types/api';
 import type {CachedPoint, PointSearchKeys} from '../../types/point';
-import type {PointMatch, SearchScopes} from '../../types/search';
+import type {SearchScopes} from '../../types/search';
 import {buildSearchKey} from './searchKey';
 
 const SORT_DIGIT_COUNT = 12;
+
+/** A search key contains no tab or newline, so no match spans one of them. */
+function buildValueKey({type, value}: PointField): string {
+  if (typeof value !== 'string') {
+    return '';
+  }
+  return type === 'number'
+    ? `${value}\t${value.replace('.', ',')}`
+    : buildSearchKey(value);
+}
 
 /** Normalises a point's text once, when the point is cached. */
 export function buildPointSearchKeys({name, fields}: Point): PointSearchKeys {
   return {
     name: buildSearchKey(name),
-    values: fields.map(({value}) =>
-      typeof value === 'string' ? buildSearchKey(value) : '',
-    ),
+    values: fields.map(buildValueKey).join('\n'),
+    dates: fields
+      .filter(({type, value}) => type === 'date' && value !== null)
+      .map(({value}) => String(value)),
   };
 }
 
@@ -46,25 +57,6 @@ interface SearchOptions extends SearchScopes {
   getDateKey(date: string): string;
 }
 
-function createFieldFinder(key: string, {getDateKey}: SearchOptions) {
-  const numberKey = key.replace(',', '.');
-  return ({fields, searchKeys}: CachedPoint): PointField | undefined => {
-    for (let index = 0; index < fields.length; index++) {
-      const field = fields[index];
-      const valueKey = searchKeys.values[index];
-      if (
-        field &&
-        valueKey &&
-        (valueKey.includes(field.type === 'number' ? numberKey : key) ||
-          (field.type === 'date' && getDateKey(valueKey).includes(key)))
-      ) {
-        return field;
-      }
-    }
-    return undefined;
-  };
-}
-
 function filterByOwnerScope(points: CachedPoint[], {ownerScope}: SearchScopes) {
   return ownerScope === 'all'
     ? points
@@ -79,27 +71,45 @@ function filterByOwnerScope(points: CachedPoint[], {ownerScope}: SearchScopes) {
 export function searchPoints(
   points: CachedPoint[],
   options: SearchOptions,
-): PointMatch[] {
-  const key = buildSearchKey(options.text);
+): CachedPoint[] {
+  const {text, textScope, getDateKey} = options;
+  const key = buildSearchKey(text);
   const candidates = filterByOwnerScope(points, options);
   if (key === '') {
-    return candidates.map(point => ({point}));
+    return candidates;
   }
-  const findField = createFieldFinder(key, options);
-  const prefixMatches: PointMatch[] = [];
-  const nameMatches: PointMatch[] = [];
-  const valueMatches: PointMatch[] = [];
+  const isDateMatch = (date: string) => getDateKey(date).includes(key);
+  const prefixMatches: CachedPoint[] = [];
+  const nameMatches: CachedPoint[] = [];
+  const valueMatches: CachedPoint[] = [];
   for (const point of candidates) {
-    const nameOffset =
-      options.textScope === 'values' ? -1 : point.searchKeys.name.indexOf(key);
+    const {name, values, dates} = point.searchKeys;
+    const nameOffset = textScope === 'values' ? -1 : name.indexOf(key);
     if (nameOffset >= 0) {
-      (nameOffset === 0 ? prefixMatches : nameMatches).push({point});
-    } else if (options.textScope !== 'name') {
-      const field = findField(point);
-      if (field) {
-        valueMatches.push({point, field});
-      }
+      (nameOffset === 0 ? prefixMatches : nameMatches).push(point);
+    } else if (
+      textScope !== 'name' &&
+      (values.includes(key) || dates.some(isDateMatch))
+    ) {
+      valueMatches.push(point);
     }
   }
   return prefixMatches.concat(nameMatches, valueMatches);
+}
+
+/** Returns the first matching field of a result, unless its name matches. */
+export function findMatchingField(
+  {fields, searchKeys}: CachedPoint,
+  {text, textScope, getDateKey}: SearchOptions,
+): PointField | undefined {
+  const key = buildSearchKey(text);
+  if (key === '' || (textScope !== 'values' && searchKeys.name.includes(key))) {
+    return undefined;
+  }
+  const valueKeys = searchKeys.values.split('\n');
+  return fields.find(
+    ({type, value}, index) =>
+      valueKeys[index]?.includes(key) ||
+      (type === 'date' && value && getDateKey(String(value)).includes(key)),
+  );
 }
