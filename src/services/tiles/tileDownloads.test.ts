@@ -58,6 +58,7 @@ test('a viewed TMS tile is stored where the file template finds it', async () =>
 
 test.each([
   ['a 503', async () => ({status: 503}), 'tile_server_failed'],
+  ['a 403', async () => ({status: 403}), 'tile_server_failed'],
   ['a 404', async () => ({status: 404}), 'tile_server_failed'],
   [
     'a lost connection',
@@ -86,6 +87,25 @@ test('a 404 outside the imagery is not a failure', async () => {
   await viewTile(0);
 
   expect(await listCachedTiles()).toEqual([]);
+});
+
+test('a 403 outside the imagery is not a failure, in a repeated save either', async () => {
+  const {server, saveTiles} = await openCache();
+  const {respond} = server;
+  server.respond = url =>
+    url.includes('/9/0/') ? {status: 403} : respond(url);
+
+  expect(await saveTiles([0, 1, 2])).toBe(2);
+  expect(await saveTiles([0, 1, 2])).toBe(2);
+});
+
+test('a 403 for every tile is a failure, whatever is cached', async () => {
+  const {server, viewTile, saveTiles} = await openCache();
+  await saveTiles([0]);
+  server.respond = async () => ({status: 403});
+
+  await expect(viewTile(0)).rejects.toMatchObject({status: 403});
+  await expect(saveTiles([0, 1])).rejects.toMatchObject({status: 403});
 });
 
 test('the size limit evicts the oldest viewed tile, and never a saved one', async () => {

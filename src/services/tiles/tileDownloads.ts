@@ -4,6 +4,7 @@ import type {TileLayer} from '../../types/tiles';
 import {listViewedTiles, type LayerTile} from '../../utils/tiles/tileGrid';
 import {ApiError} from '../api/apiError';
 import type {TileCache} from './tileCache';
+import {createTileDownloader} from './tileDownloader';
 
 const PARALLEL_DOWNLOAD_COUNT = 4;
 const MAX_TILE_AGE_MS = millisecondsInWeek;
@@ -46,13 +47,15 @@ export async function cacheViewedTiles(
   const outdated = targets.filter(
     (target, index) => target === probe || !isFresh(downloadTimes[index]),
   );
+  const downloader = createTileDownloader(cache, signal);
   try {
     await downloadInParallel(outdated, async target => {
-      const sizeBytes = await cache.downloadTile(target, signal);
+      const sizeBytes = await downloader.downloadTile(target);
       if (target === probe && sizeBytes === 0) {
         throw new ApiError('tile_server_failed', 'A cached tile is gone.');
       }
     });
+    await downloader.verifyAccess();
   } finally {
     await cache.evictTiles();
   }
@@ -74,7 +77,9 @@ export async function saveTilesOffline(
 ): Promise<number> {
   const downloadTimes = await cache.touchTiles(targets, {isSaved: true});
   const outdated = targets.filter((_, index) => !isFresh(downloadTimes[index]));
-  let finishedCount = targets.length - outdated.length;
+  const fresh = targets.filter((_, index) => isFresh(downloadTimes[index]));
+  const downloader = createTileDownloader(cache, signal);
+  let finishedCount = fresh.length;
   let savedCount = finishedCount;
   let {savedBytes} = await cache.measureUsage();
   onProgress(finishedCount);
@@ -83,12 +88,13 @@ export async function saveTilesOffline(
       if (savedBytes >= cache.limitBytes) {
         throw new ApiError('tile_storage_full', `savedBytes=${savedBytes}.`);
       }
-      const sizeBytes = await cache.downloadTile(target, signal);
+      const sizeBytes = await downloader.downloadTile(target);
       await cache.touchTiles([target], {isSaved: true});
       savedBytes += sizeBytes;
       savedCount += sizeBytes > 0 ? 1 : 0;
       onProgress(++finishedCount);
     });
+    await downloader.verifyAccess(fresh);
   } finally {
     await cache.evictTiles();
   }
