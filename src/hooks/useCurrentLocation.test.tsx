@@ -1,6 +1,7 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {act, renderHook} from '@testing-library/react-native';
 import {SimulatedLocation} from '../../dev/location/SimulatedLocation';
+import {setAppState} from '../../dev/testing/appState';
 import {createQueryClient} from '../services/api/queryCache';
 import {useCurrentLocation} from './useCurrentLocation';
 import {DialogsContext} from './useDialogs';
@@ -84,4 +85,18 @@ test('a watch keeps its last fix and reports 30 seconds of silence', async () =>
     fix: location.position,
     isUnavailable: true,
   });
+});
+
+test('time in the background does not count as silence', async () => {
+  const {result} = renderLocationHook(useWatchedPosition);
+  await advanceTime(1);
+  setAppState('background');
+  await advanceTime(60_000);
+
+  setAppState('active');
+  await advanceTime(29_000);
+  expect(result.current.isUnavailable).toBe(false);
+
+  await advanceTime(1001);
+  expect(result.current.isUnavailable).toBe(true);
 });

@@ -1,4 +1,5 @@
 import {useEffect, useEffectEvent, useState} from 'react';
+import {AppState} from 'react-native';
 import {FIX_TIMEOUT_MS, watchFreshFixes} from '../services/freshFix';
 import type {LocationFix} from '../types/location';
 import {useLocationPermission} from './useLocationPermission';
@@ -45,7 +46,15 @@ export function useWatchedPosition({
       setPosition({fix, isUnavailable: false});
       handleFix(fix);
     });
+    // A watch delivers nothing in the background, which is not a loss of signal.
+    const subscription = AppState.addEventListener('change', state => {
+      clearTimeout(timer);
+      if (state === 'active') {
+        timer = startTimer();
+      }
+    });
     return () => {
+      subscription.remove();
       clearTimeout(timer);
       unsubscribe();
       setPosition(NO_POSITION);

@@ -32,6 +32,15 @@ test('skips a cached fix older than 30 seconds, and a fix at 0,0', async () => {
   expect(await result).toEqual(freshFix);
 });
 
+test('a fix with no accuracy is not a position', async () => {
+  const result = waitForFreshFix(location);
+
+  await emitFix({accuracyM: Infinity});
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(await result).toBeNull();
+});
+
 test('prefers an accurate fix that soon follows a rough one', async () => {
   const result = waitForFreshFix(location);
 

@@ -8,7 +8,11 @@ const REFINEMENT_TIMEOUT_MS = 5000;
 
 /** A watch begins with the system's cached position, which may be hours old. */
 function isFreshFix(fix: LocationFix): boolean {
-  return hasValidPosition(fix) && Date.now() - fix.timestamp <= FIX_TIMEOUT_MS;
+  return (
+    hasValidPosition(fix) &&
+    Number.isFinite(fix.accuracyM) &&
+    Date.now() - fix.timestamp <= FIX_TIMEOUT_MS
+  );
 }
 
 /**

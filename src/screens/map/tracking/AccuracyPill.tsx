@@ -18,7 +18,7 @@ export function useAccuracyText({fix, isUnavailable}: WatchedPosition) {
   if (useLocationPermission() === 'approximate') {
     return 'Approximate location';
   }
-  if (isUnavailable || fix?.accuracyM === Infinity) {
+  if (isUnavailable) {
     return 'No GPS signal';
   }
   return fix && `±${formatDistance(fix.accuracyM)}`;

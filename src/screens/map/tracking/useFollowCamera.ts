@@ -2,7 +2,7 @@ import {useRef} from 'react';
 import {useWorkspace} from '../../../hooks/useWorkspace';
 import type {LatLng} from '../../../types/geometry';
 import {getScreenDistance} from '../../../utils/map/mercator';
-import {useCenterOnPosition} from './LocateButton';
+import {useCenterOnPosition} from './useCenterOnPosition';
 
 /** In screen points from the camera's centre. */
 const FOLLOW_RADIUS = 100;
