@@ -4,6 +4,7 @@ import {createElement} from 'react';
 import {App} from '../../App';
 import {getRuntime} from '../../src/services/runtime';
 import {defineLocationTask} from '../../src/services/tracking/locationTask';
+import './preview.css';
 import {previewServices} from './services';
 
 defineLocationTask(getRuntime(previewServices));
