@@ -1,5 +1,6 @@
 import {create as createAxios, type CreateAxiosDefaults} from 'axios';
 import type {
+  DirectoryPath,
   FilePath,
   FileService,
   StoredFile,
@@ -37,7 +38,7 @@ export function createBlobFiles(
     return describeEntry(path, entry);
   }
 
-  async function listFiles(directoryPath: FilePath) {
+  async function listFiles(directoryPath: DirectoryPath) {
     return [...(await store.loadEntries())]
       .filter(([path]) => path.startsWith(`${directoryPath}/`))
       .map(([path, entry]) => describeEntry(path, entry));

@@ -13,7 +13,6 @@ export function useStorageUsage(storage: ClearableStorage) {
   const size = useQuery({
     queryKey: buildQueryKey('storageUsage', storage.name),
     queryFn: () => storage.measureBytes(),
-    networkMode: 'always',
     gcTime: 0,
   });
   const clearing = useMutation({

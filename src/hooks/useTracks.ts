@@ -52,7 +52,7 @@ export function useShareTrack() {
     async mutationFn({id, name}: TrackSummary) {
       await tracking.sync.ensureUploaded(id);
       const fileName = toSafeFileName(`${name}.gpx`);
-      const path = getUserPath('cache', userId, 'tracks', fileName);
+      const path = getUserPath('cache', userId, 'exports', fileName);
       await fileTransfers.downloadFile({url: getTrackGpxUrl(id), path});
       await sharing.shareFile(path, 'application/gpx+xml');
     },

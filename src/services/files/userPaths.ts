@@ -1,13 +1,11 @@
-import type {FilePath, FileService} from '../device/types/files';
-
-type Root = 'documents' | 'cache';
+import type {FilePath, FileService, RootDirectory} from '../device/types/files';
 
 // 60 code points of up to 4 bytes fit the file systems' limit of 255 bytes.
 const MAX_NAME_LENGTH = 60;
 
 /** Returns a path that is removed with the user's data: `cache` on any sign-out, `documents` on a confirmed one. */
 export function getUserPath(
-  root: Root,
+  root: RootDirectory,
   userId: string,
   ...segments: string[]
 ): FilePath {
@@ -16,7 +14,7 @@ export function getUserPath(
 
 export function removeUserFiles(
   files: FileService,
-  root: Root,
+  root: RootDirectory,
   userId: string,
 ): Promise<void> {
   return files.removePath(getUserPath(root, userId));

@@ -9,6 +9,10 @@ import {
   type ClearableStorage,
 } from '../../../hooks/useStorageUsage';
 import {useWorkspace} from '../../../hooks/useWorkspace';
+import {
+  clearCachedFiles,
+  measureCachedFiles,
+} from '../../../services/files/cachedFiles';
 
 interface StorageRowProps extends ClearableStorage {
   icon: IconName;
@@ -56,7 +60,8 @@ function StorageRow({icon, warning, ...storage}: StorageRowProps) {
 }
 
 export function StorageSection() {
-  const {tileCache} = useWorkspace();
+  const workspace = useWorkspace();
+  const {tileCache, files} = workspace;
   return (
     <RowGroup title="Storage used">
       <StorageRow
@@ -65,6 +70,13 @@ export function StorageSection() {
         warning="Your layers stay, but they won't show offline until you view or save them again."
         measureBytes={async () => (await tileCache.measureUsage()).totalBytes}
         clearFiles={tileCache.clearTiles}
+      />
+      <StorageRow
+        name="Photos and files"
+        icon="photo-library"
+        warning="They stay in your points and posts, but won't show offline until you open them again. Your drafts are kept."
+        measureBytes={() => measureCachedFiles(files)}
+        clearFiles={() => clearCachedFiles(workspace)}
       />
     </RowGroup>
   );

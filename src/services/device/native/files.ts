@@ -1,11 +1,16 @@
 import {randomUUID} from 'expo-crypto';
 import {Directory, File, Paths, UploadType} from 'expo-file-system';
-import type {FilePath, FileService, StoredFile} from '../types/files';
+import type {
+  DirectoryPath,
+  FilePath,
+  FileService,
+  StoredFile,
+} from '../types/files';
 
 // downloadFileAsync reports an HTTP status only in its error's message.
 const STATUS_PATTERN = /response has status:? (\d{3})/;
 
-function getUri(path: FilePath): string {
+function getUri(path: DirectoryPath): string {
   const [root, ...segments] = path.split('/');
   return Paths.join(
     root === 'cache' ? Paths.cache : Paths.document,
@@ -17,7 +22,7 @@ function describeFile(path: FilePath, file: File): StoredFile {
   return {path, sizeBytes: file.size, modifiedAt: file.lastModified ?? 0};
 }
 
-function collectFiles(path: FilePath, directory: Directory): StoredFile[] {
+function collectFiles(path: DirectoryPath, directory: Directory): StoredFile[] {
   return directory.list().flatMap(entry => {
     const entryPath = `${path}/${entry.name}` as const;
     return entry instanceof Directory

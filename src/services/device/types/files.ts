@@ -2,7 +2,10 @@
  * A path below one of the app's two directories. The system may empty `cache`.
  * Store paths, not URIs: the directories move when iOS updates the app.
  */
-export type FilePath = `${'documents' | 'cache'}/${string}`;
+export type FilePath = `${RootDirectory}/${string}`;
+
+export type RootDirectory = 'documents' | 'cache';
+export type DirectoryPath = RootDirectory | FilePath;
 
 export interface StoredFile {
   path: FilePath;
@@ -34,7 +37,7 @@ export interface FileService {
   /** Resolves to null when there is no file at `path`. */
   findFile(path: FilePath): Promise<StoredFile | null>;
   /** Includes subdirectories. A missing directory has no files. */
-  listFiles(directoryPath: FilePath): Promise<StoredFile[]>;
+  listFiles(directoryPath: DirectoryPath): Promise<StoredFile[]>;
   /** Moves a temporary file, such as a picker's result, to `path`. */
   moveFile(sourceUri: string, path: FilePath): Promise<StoredFile>;
   writeText(path: FilePath, text: string): Promise<void>;
