@@ -1,4 +1,9 @@
-/* react-native-web ignores thumbColor while a switch is on. The phones apply it in both states. */
+/* Draws a Switch as the phones do. react-native-web ignores thumbColor while it is on. */
 div:has(+ input[role='switch']) {
   background-color: white !important;
+  clip-path: circle(40%);
+}
+
+div:has(+ div + input[role='switch']) {
+  height: 100% !important;
 }

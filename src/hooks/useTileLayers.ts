@@ -5,6 +5,8 @@ import type {BaseMapType} from '../services/device/types/map';
 import type {TileLayer, TileSource} from '../types/tiles';
 import {useWorkspace} from './useWorkspace';
 
+const MIN_COVERING_OPACITY = 50;
+
 export function useBaseMapType(): BaseMapType {
   return useStore(useWorkspace().tileSettingsStore, state => state.baseMapType);
 }
@@ -12,6 +14,14 @@ export function useBaseMapType(): BaseMapType {
 /** Returns the overlay layers, topmost first. */
 export function useTileLayers(): TileLayer[] {
   return useStore(useWorkspace().tileSettingsStore, state => state.layers);
+}
+
+export function useIsBaseMapCovered(): boolean {
+  return useStore(useWorkspace().tileSettingsStore, ({layers}) =>
+    layers.some(
+      ({isVisible, opacity}) => isVisible && opacity >= MIN_COVERING_OPACITY,
+    ),
+  );
 }
 
 /** Each change is saved on the phone at once. */

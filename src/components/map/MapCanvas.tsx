@@ -27,6 +27,8 @@ interface MapCanvasProps {
   target: CameraTarget;
   insets?: MapInsets;
   baseMapType?: BaseMapType;
+  /** True when a tile layer hides the base map, so that the dark theme does not darken it. */
+  isBaseMapCovered?: boolean;
   /** When false, the map is a picture that ignores touches. */
   isInteractive?: boolean;
   /** Shown over the camera's centre, such as a crosshair. */
@@ -46,6 +48,7 @@ export function MapCanvas({
   target,
   insets = NO_INSETS,
   baseMapType = 'standard',
+  isBaseMapCovered = false,
   isInteractive = true,
   centerContent,
   onPress,
@@ -59,6 +62,8 @@ export function MapCanvas({
   const windowSize = useWindowDimensions();
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   const {width, height} = layout ?? windowSize;
+  const isBackdropDark =
+    baseMapType === 'satellite' || (isDark && !isBaseMapCovered);
   const cameraProps = useMapCamera({
     target,
     frame: {width, height, insets},
@@ -74,7 +79,7 @@ export function MapCanvas({
           setLayout(nativeEvent.layout);
         }
       }}>
-      <DarkBaseMapContext value={isDark || baseMapType === 'satellite'}>
+      <DarkBaseMapContext value={isBackdropDark}>
         <MapView
           {...cameraProps}
           insets={insets}

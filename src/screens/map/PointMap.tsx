@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {MapCanvas} from '../../components/map/MapCanvas';
-import {useBaseMapType} from '../../hooks/useTileLayers';
+import {useBaseMapType, useIsBaseMapCovered} from '../../hooks/useTileLayers';
 import {useMapState} from '../../hooks/useMap';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import type {MapInsets, Viewport} from '../../types/geometry';
@@ -31,6 +31,7 @@ export function PointMap({
 }: PointMapProps) {
   const {mapStore, mapSettingsStore} = useWorkspace();
   const baseMapType = useBaseMapType();
+  const isBaseMapCovered = useIsBaseMapCovered();
   const target = useCameraTarget();
   const sceneContext = useScene(useMapState(state => state.viewport));
   const handleTap = useMapTap(sceneContext);
@@ -50,6 +51,7 @@ export function PointMap({
         target={target}
         insets={insets}
         baseMapType={baseMapType}
+        isBaseMapCovered={isBaseMapCovered}
         centerContent={centerContent}
         onPress={isSelectable ? handleTap : undefined}
         onCenterChange={center => mapStore.setState({center})}
