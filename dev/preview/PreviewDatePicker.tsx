@@ -1,14 +1,12 @@
-import {
-  addMonths,
-  eachDayOfInterval,
-  endOfMonth,
-  endOfWeek,
-  format,
-  isSameDay,
-  isSameMonth,
-  startOfMonth,
-  startOfWeek,
-} from 'date-fns';
+import {addMonths} from 'date-fns/addMonths';
+import {eachDayOfInterval} from 'date-fns/eachDayOfInterval';
+import {endOfMonth} from 'date-fns/endOfMonth';
+import {endOfWeek} from 'date-fns/endOfWeek';
+import {format} from 'date-fns/format';
+import {isSameDay} from 'date-fns/isSameDay';
+import {isSameMonth} from 'date-fns/isSameMonth';
+import {startOfMonth} from 'date-fns/startOfMonth';
+import {startOfWeek} from 'date-fns/startOfWeek';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../../src/components/AppText';

@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 import {describeExport} from '../services/api/exports';
 import {getUserPath} from '../services/files/userPaths';
 import {showErrorToast} from '../services/toast';

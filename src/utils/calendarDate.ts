@@ -1,4 +1,6 @@
-import {format, parseISO, setHours} from 'date-fns';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
+import {setHours} from 'date-fns/setHours';
 
 /** Returns local noon of a YYYY-MM-DD date, which no daylight-saving shift moves to another day. */
 export function parseCalendarDate(calendarDate: string): Date {

@@ -1,4 +1,5 @@
-import {differenceInCalendarDays, differenceInMinutes} from 'date-fns';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {parseCalendarDate} from './calendarDate';
 
 export type UnitSystem = 'metric' | 'imperial';
