@@ -3,18 +3,20 @@ import {
   fireEvent,
   render,
   screen,
-  waitFor,
 } from '@testing-library/react-native';
 import {MenuProvider} from 'react-native-popup-menu';
 import {App} from '../../App';
 import {getRuntime} from '../../src/services/runtime';
 import {defineLocationTask} from '../../src/services/tracking/locationTask';
 import {createFakeBackend, type FakeBackend} from '../fake-backend';
+import {clearQueryTimersAfterEachTest} from './queryTimers';
 import type {TestUser} from './seeding';
 import {createTestDevice, restartProcess, type TestDevice} from './testDevice';
 import {storeSession} from './testWorkspace';
 
-configure({asyncUtilTimeout: 10_000});
+// React Native loads components on first use, so a wait can include their compilation.
+configure({asyncUtilTimeout: 30_000});
+clearQueryTimersAfterEachTest();
 
 const WINDOW_LAYOUT = {x: 0, y: 0, width: 390, height: 844};
 
@@ -24,7 +26,7 @@ async function launchApp(device: TestDevice) {
   render(<App services={device} />);
   const runtime = getRuntime(device);
   defineLocationTask(runtime);
-  await waitFor(() => screen.getAllByText(/./), {interval: 5});
+  await screen.findAllByText(/./, {}, {interval: 5});
   return {
     device,
     runtime,

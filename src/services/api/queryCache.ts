@@ -8,6 +8,8 @@ import {
 import {getUserStorageKey} from '../../store/persistedStore';
 
 const STALE_TIME_MS = 30_000;
+/** A pending mutation without observers is polled at this interval, so 0 would be a busy loop. */
+const MUTATION_GC_TIME_MS = 1000;
 /** Keeps the stored cache far below AsyncStorage's row limit of about 2 MB on Android. */
 const MAX_PERSISTED_PAGE_COUNT = 5;
 
@@ -31,7 +33,7 @@ export function createQueryClient(): QueryClient {
         staleTime: STALE_TIME_MS,
         gcTime: Infinity,
       },
-      mutations: {networkMode: 'always', gcTime: 0},
+      mutations: {networkMode: 'always', gcTime: MUTATION_GC_TIME_MS},
     },
   });
 }
