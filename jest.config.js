@@ -19,6 +19,9 @@ function createAppProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: {
+      '\\.[jt]sx?$': ['<rootDir>/dev/testing/transformer.js', {platform}],
+    },
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch,
     testPathIgnorePatterns: ['/dev/fake-backend/', '/dev/phone-build/'],
@@ -31,12 +34,16 @@ function createAppProject(platform, testMatch) {
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
       ...otherPatterns,
+      // Already compiled, and large.
+      '/react-native/Libraries/Renderer/implementations/',
     ],
+    // Each lookup of a global is slow in Jest's sandbox.
+    sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Object'],
   };
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     createAppProject('ios', ['**/*.test.{ts,tsx}']),
     // Logic that is independent of the platform runs once, under ios.

@@ -18,7 +18,12 @@ function listBundledModules(platform) {
 beforeAll(() => {
   const options = ['--source-maps', '--no-bytecode', '--no-minify'];
   runExpo(
-    ['export', ...options, `--output-dir=${outputDirectory}`],
+    [
+      'export',
+      ...options,
+      '--max-workers=1',
+      `--output-dir=${outputDirectory}`,
+    ],
     PROJECT_DIRECTORY,
   );
 }, EXPORT_TIMEOUT_MS);

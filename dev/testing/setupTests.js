@@ -4,6 +4,9 @@ import {setAppState} from './appState';
 import {setLocale} from './mocks/localization';
 import './mocks/nativeViews';
 
+// React captures a stack for each element that it creates, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
