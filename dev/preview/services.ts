@@ -24,6 +24,7 @@ export const previewServices: DeviceServices = {
   pickers: previewPickers,
   compression: previewCompression,
   openSettings: async () => window.alert('A phone opens its settings here.'),
+  setColorScheme: () => undefined,
   VideoPlayer: PreviewVideoPlayer,
   MapView: PreviewMapView,
   mapOverlays: previewMapOverlays,

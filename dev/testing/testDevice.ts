@@ -31,6 +31,7 @@ export function createTestDevice(backend: FakeBackend) {
     ...createTestMediaServices(httpDefaults),
     secureStorage: createTestSecureStorage(),
     sqlite: createTestSqlite(),
+    setColorScheme: jest.fn(),
     MapView: NativeMapView,
     mapOverlays: nativeMapOverlays,
     DatePicker: TestDatePicker,

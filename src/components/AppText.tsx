@@ -13,11 +13,14 @@ export function AppText({
   color = 'text',
   isCentered = false,
   style,
+  'aria-live': liveRegion,
   ...textProps
 }: AppTextProps) {
   const {colors} = useTheme();
   return (
     <Text
+      // Unlike View, Text does not translate aria-live.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       {...textProps}
       style={[
         typography[variant],

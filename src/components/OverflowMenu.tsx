@@ -6,6 +6,7 @@ import {
   MenuTrigger,
   renderers,
 } from 'react-native-popup-menu';
+import {useBackButton} from '../hooks/useBackButton';
 import {radius, shadows, spacing} from '../styles/theme';
 import {createThemedStyles} from '../styles/themeContext';
 import type {IconName} from './Icon';
@@ -47,6 +48,9 @@ export function OverflowMenu({accessibilityLabel, actions}: OverflowMenuProps) {
   const menu = useRef<Menu>(null);
   const button = useRef<View>(null);
   const [anchor, setAnchor] = useState<LayoutRectangle | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  // The provider's own handler subscribes once, so a later sheet would precede it.
+  useBackButton(isOpen, () => menu.current?.close());
 
   function openMenu(): void {
     button.current?.measureInWindow((x, y, width, height) =>
@@ -65,7 +69,12 @@ export function OverflowMenu({accessibilityLabel, actions}: OverflowMenuProps) {
         accessibilityLabel={accessibilityLabel}
         onPress={openMenu}
       />
-      <Menu ref={menu} renderer={AnchoredPopup} rendererProps={{anchor}}>
+      <Menu
+        ref={menu}
+        renderer={AnchoredPopup}
+        rendererProps={{anchor}}
+        onOpen={() => setIsOpen(true)}
+        onClose={() => setIsOpen(false)}>
         <MenuTrigger disabled />
         <MenuOptions customStyles={{optionsContainer: styles.popup}}>
           {actions.map(({label, icon, isDestructive, onPress}) => (

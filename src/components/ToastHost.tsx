@@ -1,7 +1,8 @@
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {StyleSheet} from 'react-native';
-import {shadows} from '../styles/theme';
+import {shadows, spacing} from '../styles/theme';
 import {Banner} from './Banner';
 
 const TAB_BAR_CLEARANCE = 76;
@@ -38,11 +39,19 @@ const TOAST_VIEWS: ToastConfig = {
 
 export function ToastHost() {
   const {bottom} = useSafeAreaInsets();
+  // The library avoids the keyboard on iOS only.
+  const keyboardHeight = useKeyboardState(({isVisible, height}) =>
+    isVisible ? height : 0,
+  );
   return (
     <Toast
       config={TOAST_VIEWS}
       position="bottom"
-      bottomOffset={bottom + TAB_BAR_CLEARANCE}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(
+        bottom + TAB_BAR_CLEARANCE,
+        keyboardHeight + spacing.md,
+      )}
     />
   );
 }

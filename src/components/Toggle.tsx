@@ -12,7 +12,7 @@ export function Toggle({accessibilityLabel, isOn, onChange}: ToggleProps) {
   const {colors} = useTheme();
   return (
     <Switch
-      aria-label={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel}
       value={isOn}
       onValueChange={onChange}
       thumbColor={overlayColors.foreground}

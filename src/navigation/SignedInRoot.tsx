@@ -38,7 +38,7 @@ export function SignedInRoot({account}: {account: Account}) {
         <QueryClientProvider client={workspace.queries.client}>
           <ServerUpdates />
           <DialogProvider>
-            <MenuProvider backHandler skipInstanceCheck>
+            <MenuProvider skipInstanceCheck>
               {account.displayName === null ? (
                 <ProfileSetupScreen />
               ) : (

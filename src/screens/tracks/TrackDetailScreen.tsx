@@ -35,7 +35,7 @@ function RouteArea({track}: {track: TrackSummary}) {
   const query = useTrackRoute(track);
   const skeleton = (
     <ActivityIndicator
-      aria-label="Loading"
+      accessibilityLabel="Loading"
       color={colors.primary}
       style={styles.fill}
     />

@@ -64,7 +64,7 @@ export function ExportRows() {
           trailing={
             isPending && kind === pendingKind ? (
               <ActivityIndicator
-                aria-label="Preparing"
+                accessibilityLabel="Preparing"
                 color={colors.primary}
               />
             ) : (

@@ -40,7 +40,10 @@ export function ProgressStep({
         </View>
         <View style={styles.indicator}>
           {fraction === undefined ? (
-            <ActivityIndicator aria-label={title} color={colors.primary} />
+            <ActivityIndicator
+              accessibilityLabel={title}
+              color={colors.primary}
+            />
           ) : (
             <ProgressBar accessibilityLabel={title} fraction={fraction} />
           )}

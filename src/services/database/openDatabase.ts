@@ -83,4 +83,6 @@ export async function eraseDatabase(database: SqlDatabase): Promise<void> {
     }
   });
   await database.executeStatement('VACUUM');
+  // In WAL mode, the old pages stay in both files until a checkpoint.
+  await database.queryRows('PRAGMA wal_checkpoint(TRUNCATE)');
 }

@@ -25,12 +25,15 @@ export function getExtension(fileName: string): string {
   return /\.[a-z0-9]{1,10}$/i.exec(fileName)?.[0] ?? '';
 }
 
-/** Converts user text to one path segment, keeping its extension. */
+/**
+ * Converts user text to one path segment, keeping its extension. Android's URI
+ * parser rejects `[`, `]` and `^`, which expo-file-system does not encode.
+ */
 export function toSafeFileName(fileName: string): string {
   const extension = getExtension(fileName);
   const stem = fileName
     .slice(0, fileName.length - extension.length)
-    .replace(/[\u0000-\u001f/\\:*?"<>|%#]/g, '_')
+    .replace(/[\u0000-\u001f/\\:*?"<>|%#[\]^]/g, '_')
     .replace(/^[. ]+/, '');
   const shortStem = Array.from(stem).slice(0, MAX_NAME_LENGTH).join('');
   return `${shortStem || 'file'}${extension}`;

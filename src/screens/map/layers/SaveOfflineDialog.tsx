@@ -22,10 +22,8 @@ interface DialogProps {
   onClose(): void;
 }
 
-function NothingToSaveDialog({
-  message,
-  onClose,
-}: DialogProps & {message: string}) {
+/** Not a component, so that it updates an open Dialog: iOS cannot present a modal while one closes. */
+function renderNothingToSave(message: string, onClose: () => void) {
   return (
     <Dialog title="Nothing to save" message={message} onDismiss={onClose}>
       <Button label="OK" onPress={onClose} />
@@ -57,7 +55,7 @@ function DownloadDialog({
 
   if (data === 0) {
     const message = 'Your layers have no tiles in this part of the map.';
-    return <NothingToSaveDialog message={message} onClose={onClose} />;
+    return renderNothingToSave(message, onClose);
   }
   return (
     <Dialog
@@ -114,5 +112,5 @@ export function SaveOfflineDialog({onClose}: DialogProps) {
     layers.length === 0
       ? 'Turn on the layers that you want to save.'
       : `Zoom ${direction} until your layers appear, then try again.`;
-  return <NothingToSaveDialog message={message} onClose={onClose} />;
+  return renderNothingToSave(message, onClose);
 }

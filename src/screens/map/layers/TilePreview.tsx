@@ -63,7 +63,7 @@ function PreviewCard({url}: {url: string | null}) {
       <View style={styles.tile}>
         {url !== null && isOnline && (
           <Image
-            aria-label="Preview tile"
+            accessibilityLabel="Preview tile"
             source={{uri: url}}
             onLoad={() => setResult('loaded')}
             onError={() => setResult('failed')}

@@ -1,5 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import {useState} from 'react';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {Platform} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Dialog} from '../../../components/Dialog';
@@ -7,7 +9,23 @@ import {useTheme} from '../../../styles/themeContext';
 import {parseCalendarDate, toCalendarDate} from '../../../utils/calendarDate';
 import type {DatePickerProps} from '../types/datePicker';
 
-export function NativeDatePicker({
+/** Opens the dialog once. The library's component resets the chosen day whenever a callback changes. */
+function AndroidDatePicker({initialDate, onPick, onCancel}: DatePickerProps) {
+  const handlePick = useEffectEvent(onPick);
+  const handleCancel = useEffectEvent(onCancel);
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: parseCalendarDate(initialDate),
+      onValueChange: (_event, picked) => handlePick(toCalendarDate(picked)),
+      onDismiss: () => handleCancel(),
+    });
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, [initialDate]);
+  return null;
+}
+
+function IosDatePicker({
   title,
   initialDate,
   onPick,
@@ -15,17 +33,6 @@ export function NativeDatePicker({
 }: DatePickerProps) {
   const {colors, isDark} = useTheme();
   const [date, setDate] = useState(() => parseCalendarDate(initialDate));
-
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode="date"
-        value={date}
-        onValueChange={(_event, picked) => onPick(toCalendarDate(picked))}
-        onDismiss={onCancel}
-      />
-    );
-  }
   return (
     <Dialog title={title} onDismiss={onCancel}>
       <DateTimePicker
@@ -41,3 +48,6 @@ export function NativeDatePicker({
     </Dialog>
   );
 }
+
+export const NativeDatePicker =
+  Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;

@@ -20,7 +20,7 @@ export function NativeVideoPlayer({
   });
   return (
     <VideoView
-      aria-label={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel}
       player={player}
       contentFit="contain"
       style={StyleSheet.absoluteFill}

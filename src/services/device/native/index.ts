@@ -1,11 +1,12 @@
 import {openSettings} from 'expo-linking';
+import {Appearance} from 'react-native';
 import type {DeviceServices} from '../types';
 import {getApiUrl} from './apiUrl';
 import {nativeCompression} from './compression';
 import {nativeFiles} from './files';
 import {nativeLocation} from './location';
 import {nativeMapOverlays} from './map/nativeMapOverlays';
-import {NativeMapView} from './map/NativeMapView';
+import {selectMapView} from './map/selectMapView';
 import {NativeDatePicker} from './NativeDatePicker';
 import {NativeVideoPlayer} from './NativeVideoPlayer';
 import {nativeNetwork} from './network';
@@ -27,8 +28,9 @@ export const nativeServices: DeviceServices = {
   pickers: nativePickers,
   compression: nativeCompression,
   openSettings,
+  setColorScheme: Appearance.setColorScheme,
   VideoPlayer: NativeVideoPlayer,
-  MapView: NativeMapView,
+  MapView: selectMapView(),
   mapOverlays: nativeMapOverlays,
   DatePicker: NativeDatePicker,
 };

@@ -10,6 +10,7 @@ jest.mock('expo-location', () => ({
   hasStartedLocationUpdatesAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
 }));
 
 beforeEach(() => jest.clearAllMocks());
@@ -46,6 +47,13 @@ test.each([
   expect(handler.handleFixes).toHaveBeenCalledWith([
     {lat: 52, lng: 5, accuracyM, timestamp: 1000},
   ]);
+});
+
+test("a watch does not open Android's network location dialog", async () => {
+  await nativeLocation.watchPosition(jest.fn());
+
+  const [options] = Location.watchPositionAsync.mock.lastCall;
+  expect(options.mayShowUserSettingsDialog).toBe(false);
 });
 
 test('the task passes on an error', async () => {

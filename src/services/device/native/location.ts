@@ -14,6 +14,8 @@ const UPDATE_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.Highest,
   distanceInterval: 0,
   timeInterval: 1000,
+  // Otherwise Android asks for network location on each watch, and a refusal ends it.
+  mayShowUserSettingsDialog: false,
 };
 
 const TASK_OPTIONS: Location.LocationTaskOptions = {

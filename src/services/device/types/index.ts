@@ -1,5 +1,6 @@
 import type {CreateAxiosDefaults} from 'axios';
 import type {ComponentType} from 'react';
+import type {ColorSchemeName} from 'react-native';
 import type {DatePickerProps} from './datePicker';
 import type {FileService, SharingService} from './files';
 import type {LocationService} from './location';
@@ -28,6 +29,8 @@ export interface DeviceServices {
   compression: CompressionService;
   /** Opens the app's page in the system's settings. */
   openSettings(): Promise<void>;
+  /** Themes what the system draws for the app, such as pickers and the keyboard. */
+  setColorScheme(scheme: ColorSchemeName): void;
   /** Fills its parent and starts playing when mounted. */
   VideoPlayer: ComponentType<VideoPlayerProps>;
   /** Fills its parent. Screens use it through MapCanvas. */

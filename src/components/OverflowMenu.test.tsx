@@ -1,0 +1,28 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
+import {MenuProvider} from 'react-native-popup-menu';
+import {OverflowMenu} from './OverflowMenu';
+
+const ACTIONS = [{label: 'Rename', icon: 'edit', onPress: jest.fn()}];
+
+test('each opening subscribes to the back button, which closes the menu', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  render(
+    <MenuProvider>
+      <OverflowMenu accessibilityLabel="More" actions={ACTIONS} />
+    </MenuProvider>,
+  );
+  const provider = screen.UNSAFE_getByType(MenuProvider).instance;
+  const openMenu = () =>
+    act(async () => fireEvent.press(screen.getByRole('button')));
+  await openMenu();
+  await act(() => provider.closeMenu());
+  addListener.mockClear();
+
+  await openMenu();
+  expect(provider.isMenuOpen()).toBe(true);
+  const [, handleBack] = addListener.mock.lastCall;
+  await act(async () => handleBack());
+
+  expect(provider.isMenuOpen()).toBe(false);
+});
