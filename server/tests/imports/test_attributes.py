@@ -101,6 +101,12 @@ def test_identifying_column_names_the_points(convert):
     assert convert(".geojson", build_geojson(*features)).get_names() == ["P-1", "P-2"]
 
 
+def test_column_of_words_is_preferred_to_a_row_id(convert):
+    content = "id,Field,lat,lon\n1,Top,52.1,5.1\n2,Bottom,52.2,5.1"
+
+    assert convert(".csv", content).get_names() == ["Top", "Bottom"]
+
+
 def test_points_are_numbered_without_an_identifying_column(convert):
     content = build_geojson(build_feature(crop="Oats"), build_feature(crop="Oats"))
 

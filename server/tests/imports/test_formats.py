@@ -60,11 +60,18 @@ def test_kmz_may_link_to_its_own_members(convert):
     assert convert(".kmz", build_zip(members)).get_names() == ["Gate"]
 
 
+def test_kml_ground_overlay_is_not_an_area(convert):
+    box = "<north>53</north><south>52</south><east>6</east><west>5</west>"
+    overlay = f"<GroundOverlay><name>Scan</name><LatLonBox>{box}</LatLonBox></GroundOverlay>"
+
+    assert convert(".kml", build_kml(overlay + build_placemark("Gate"))).get_names() == ["Gate"]
+
+
 def test_gpx_imports_waypoints_and_skips_tracks(convert):
     result = convert(".gpx", GPX)
 
     assert result.get_names() == ["Gate"]
-    assert result.get_fields() == [("ele", "number", "3.5")]
+    assert result.get_fields() == [("Elevation", "number", "3.5")]
     assert result.get_skips() == [(2, "line")]
 
 
@@ -76,6 +83,15 @@ def test_geopackage_reads_every_layer(convert, tmp_path):
     report = convert(".gpkg", path.read_bytes()).report
 
     assert (report.area_count, report.spot_count) == (1, 1)
+
+
+@pytest.mark.parametrize("columns", [("Name", "name"), ("field_name", "well")])
+def test_each_layer_is_named_by_its_own_column(convert, tmp_path, columns):
+    path = tmp_path / "farm.gpkg"
+    write_layer(path, [SQUARE], {columns[0]: ["Long Meadow"]}, layer="plots")
+    write_layer(path, [SQUARE.centroid], {columns[1]: ["North Well"]}, layer="wells")
+
+    assert convert(".gpkg", path.read_bytes()).get_names() == ["Long Meadow", "North Well"]
 
 
 def test_geopackage_values_stay_exact_beside_nulls(convert, tmp_path):

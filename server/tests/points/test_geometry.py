@@ -100,3 +100,11 @@ def test_spot_in_a_hole_has_no_parent(user):
     create_point(user, geometry={"type": "Polygon", "coordinates": SQUARE_WITH_HOLE})
 
     assert create_point(user, geometry=build_position(0.004, 0.004))["parentAreaId"] is None
+
+
+def test_hole_outside_the_outline_is_named_in_the_error(user):
+    geometry = {"type": "Polygon", "coordinates": [build_ring(0, 0), build_ring(1, 1)]}
+
+    response = user.post("/points", json=build_point(geometry=geometry))
+
+    assert "hole" in read_field_errors(response)["geometry"]

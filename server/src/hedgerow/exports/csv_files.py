@@ -11,14 +11,13 @@ from hedgerow.exports.queries import ChangeRow
 from hedgerow.exports.values import describe_value
 from hedgerow.history.schemas import ChangeKind
 from hedgerow.points.field_values import FieldType
-from hedgerow.points.geometry import build_shape
+from hedgerow.points.geometry import SQUARE_METRES_PER_HECTARE, build_shape
 from hedgerow.points.labels import LabelSet
 from hedgerow.points.schemas import Point
 
 DecimalSeparator = Literal[".", ","]
 
 BYTE_ORDER_MARK = "\ufeff"
-SQUARE_METRES_PER_HECTARE = 10_000
 MAX_HEADING_LENGTH = 50
 POINT_HEADINGS = ["Name", "Type", "Size (ha)", "Latitude", "Longitude"]
 HISTORY_HEADINGS = ["Point", "Change", "Label", "Old value", "New value", "Author", "Time (UTC)"]

@@ -10,9 +10,8 @@ from pydantic import TypeAdapter
 from hedgerow.imports.conversion.fields import MAX_LABEL_LENGTH, ImportedField
 from hedgerow.imports.conversion.names import is_name_heading
 from hedgerow.points.labels import LabelSet, shorten_text
-from hedgerow.points.schemas import PointCreate
+from hedgerow.points.schemas import MAX_NAME_LENGTH, PointCreate
 
-MAX_NAME_LENGTH = 80
 # Bounds the memory of a commit: the validated form is about 20 times larger.
 BATCH_BYTES = 2 * 1024 * 1024
 
@@ -21,6 +20,8 @@ class StagedFeature(NamedTuple):
     number: int
     geometry: dict[str, Any]
     fields: list[ImportedField]
+    # The name column suggested for the feature's own layer, which may lack the chosen one.
+    layer_name_column: str | None
 
 
 STAGED_FEATURE_ADAPTER = TypeAdapter(StagedFeature)
@@ -44,6 +45,8 @@ def get_name(fields: list[ImportedField], name_column: str | None) -> str | None
 
 def build_point_create(feature: StagedFeature, name_column: str | None) -> PointCreate:
     """Validate the feature as the body of `POST /points`."""
+    if name_column and all(field.column != name_column for field in feature.fields):
+        name_column = feature.layer_name_column
     kind = "Spot" if feature.geometry["type"] == "Point" else "Area"
     full_name = get_name(feature.fields, name_column) or f"{kind} {feature.number}"
     name = shorten_text(full_name, MAX_NAME_LENGTH)

@@ -10,7 +10,15 @@ from pyproj import Geod
 from hedgerow.core.schemas import Schema
 
 MAX_VERTEX_COUNT = 50_000
+SQUARE_METRES_PER_HECTARE = 10_000
 WGS84 = Geod(ellps="WGS84")
+DEFAULT_INVALID_AREA_MESSAGE = "The outline must enclose an area and must not cross itself."
+# By the reason that GEOS reports.
+INVALID_AREA_MESSAGES = {
+    "Hole lies outside shell": "Each hole must stay inside the outline.",
+    "Holes are nested": "One hole must not lie inside another.",
+    "Nested shells": "One part of the area must not lie inside another.",
+}
 
 Longitude = Annotated[float, Field(strict=True, ge=-180, le=180, allow_inf_nan=False)]
 Latitude = Annotated[float, Field(strict=True, ge=-90, le=90, allow_inf_nan=False)]
@@ -81,8 +89,10 @@ def _check_area(geometry: AreaGeometry) -> None:
         raise ValueError(f"An area can have at most {MAX_VERTEX_COUNT:,} corners.")
     if any(ring[0] != ring[-1] for ring in rings):
         raise ValueError("Each outline must end where it starts.")
-    if not build_shape(geometry).is_valid:
-        raise ValueError("The outline must enclose an area and must not cross itself.")
+    shape = build_shape(geometry)
+    if not shape.is_valid:
+        reason = shapely.is_valid_reason(shape).partition("[")[0]
+        raise ValueError(INVALID_AREA_MESSAGES.get(reason, DEFAULT_INVALID_AREA_MESSAGE))
 
 
 def _validate_geometry(value: object, validate: ValidatorFunctionWrapHandler) -> Geometry:

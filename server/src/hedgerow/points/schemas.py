@@ -12,9 +12,10 @@ from hedgerow.points.field_values import FieldType, FieldValue, parse_field_valu
 from hedgerow.points.geometry import Geometry, ValidGeometry
 from hedgerow.users.schemas import UserSummary
 
+MAX_NAME_LENGTH = 80
 MAX_FIELD_COUNT = 200
 
-PointName = Annotated[str, StringConstraints(min_length=1, max_length=80), Normalized]
+PointName = Annotated[str, StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH), Normalized]
 
 
 class PointKind(StrEnum):

@@ -50,7 +50,13 @@ def suggest_name_column(values: ColumnValues, feature_count: int) -> str | None:
         if not any("." in text and text.lstrip("-").replace(".", "").isdigit() for text in texts)
     ]
     named_columns = [column for column in identifying_columns if "name" in column.casefold()]
-    return next(iter(named_columns + identifying_columns), None)
+    word_columns = [column for column in identifying_columns if _is_mostly_letters(values[column])]
+    return next(iter(named_columns + word_columns + identifying_columns), None)
+
+
+def _is_mostly_letters(texts: list[str]) -> bool:
+    characters = "".join(texts)
+    return 2 * sum(map(str.isalpha, characters)) > len(characters)
 
 
 def _list_examples(texts: list[str]) -> list[str]:

@@ -1,6 +1,7 @@
 """Converts the layers of a file to staged features, and reports what the commit would create."""
 
 from collections import Counter
+from typing import NamedTuple
 
 import orjson
 import shapely
@@ -23,13 +24,18 @@ from hedgerow.imports.schemas import (
     SkippedFeature,
     SkipReason,
 )
-from hedgerow.imports.staging import MAX_NAME_LENGTH, StagedFeature, build_point_create, get_name
-from hedgerow.points.geometry import compute_area_m2
+from hedgerow.imports.staging import StagedFeature, build_point_create, get_name
+from hedgerow.points.geometry import SQUARE_METRES_PER_HECTARE, compute_area_m2
 from hedgerow.points.labels import shorten_text
-from hedgerow.points.schemas import MAX_FIELD_COUNT
+from hedgerow.points.schemas import MAX_FIELD_COUNT, MAX_NAME_LENGTH
 
 MAX_LISTED_SKIPS = 200
-SQUARE_METRES_PER_HECTARE = 10_000
+
+
+class ConvertedFeature(NamedTuple):
+    source: SourceFeature
+    fields: list[ImportedField]
+    layer_name_column: str | None
 
 
 class PreviewBuilder:
@@ -43,23 +49,19 @@ class PreviewBuilder:
     def build_report(self, layers: list[SourceLayer]) -> ImportReport:
         """Fill `features` with the valid features of `layers`, and describe them."""
         report = self._report
-        rows: list[tuple[SourceFeature, list[ImportedField]]] = []
-        for layer in layers:
-            crs_name = reproject_layer(layer, self._options)
-            report.coordinate_system_name = report.coordinate_system_name or crs_name
-            converter = FieldConverter(layer, self._options, self.notes)
-            rows += [(item, converter.convert_attributes(item)) for item in layer.features]
-
-        usable_rows = [fields for item, fields in rows if isinstance(item.geometry, BaseGeometry)]
-        values = names.collect_values(usable_rows)
+        rows = [row for layer in layers for row in self._convert_layer(layer)]
+        field_lists = [row.fields for row in rows if isinstance(row.source.geometry, BaseGeometry)]
+        values = names.collect_values(field_lists)
         report.columns = names.describe_columns(values)
-        report.name_column = names.suggest_name_column(values, len(usable_rows))
-        for position, (feature, fields) in enumerate(rows, start=1):
+        report.name_column = names.suggest_name_column(values, len(field_lists)) or next(
+            (row.layer_name_column for row in rows if row.layer_name_column), None
+        )
+        for number, row in enumerate(rows, start=1):
             try:
-                for shape in extract_shapes(feature.geometry, self.notes):
-                    self._add_shape(shape, fields)
+                for shape in extract_shapes(row.source.geometry, self.notes):
+                    self._add_shape(shape, row)
             except SkippedFeatureError as error:
-                self._skip_feature(feature.row_number or position, fields, error)
+                self._skip_feature(row.source.row_number or number, row.fields, error)
 
         if not self._shapes:
             report.failure = FailureCode.NOTHING_TO_IMPORT if rows else FailureCode.EMPTY
@@ -71,9 +73,18 @@ class PreviewBuilder:
         report.notes = [ImportNote(kind=kind, count=count) for kind, count in (+self.notes).items()]
         return report
 
-    def _add_shape(self, shape: BaseGeometry, fields: list[ImportedField]) -> None:
+    def _convert_layer(self, layer: SourceLayer) -> list[ConvertedFeature]:
+        crs_name = reproject_layer(layer, self._options)
+        self._report.coordinate_system_name = self._report.coordinate_system_name or crs_name
+        converter = FieldConverter(layer, self._options, self.notes)
+        rows = [(item, converter.convert_attributes(item)) for item in layer.features]
+        field_lists = [fields for item, fields in rows if isinstance(item.geometry, BaseGeometry)]
+        name_column = names.suggest_name_column(names.collect_values(field_lists), len(field_lists))
+        return [ConvertedFeature(item, fields, name_column) for item, fields in rows]
+
+    def _add_shape(self, shape: BaseGeometry, row: ConvertedFeature) -> None:
         geometry = orjson.loads(shapely.to_geojson(shape))
-        feature = StagedFeature(len(self.features) + 1, geometry, fields)
+        feature = StagedFeature(len(self.features) + 1, geometry, row.fields, row.layer_name_column)
         try:
             body = build_point_create(feature, self._report.name_column)
         except ValidationError as error:

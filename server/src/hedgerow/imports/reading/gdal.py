@@ -25,6 +25,9 @@ from hedgerow.imports.schemas import FailureCode, ImportOptions, SkipReason
 from hedgerow.points.labels import LabelSet
 
 GPX_LAYERS = ["waypoints", "routes", "tracks"]
+GPX_COLUMN_LABELS = {"ele": "Elevation", "cmt": "Comment", "desc": "Description", "sym": "Symbol"}
+# A ground overlay is a picture, whose frame the driver would otherwise read as a polygon.
+KML_OPTIONS = {"LIBKML_LAUNDER_FIELD_NAMES": False, "LIBKML_READ_GROUND_OVERLAY": False}
 KML_STYLE_COLUMNS = {
     "id",
     "altitudeMode",
@@ -56,7 +59,7 @@ def read_geopackage(path: Path, options: ImportOptions) -> list[SourceLayer]:
 
 
 def read_xml(path: Path, options: ImportOptions) -> list[SourceLayer]:
-    pyogrio.set_gdal_config_options({"LIBKML_LAUNDER_FIELD_NAMES": False})
+    pyogrio.set_gdal_config_options(KML_OPTIONS)
     filtered_path = path.with_name("filtered")
     root_name = write_filtered_xml(path, filtered_path, is_archive_member(path))
     filtered_path = filtered_path.replace(filtered_path.with_suffix(f".{root_name}"))
@@ -76,7 +79,7 @@ def _select_xml_attributes(attributes: dict[str, object]) -> dict[str, object]:
     """Drop the columns that the driver adds to every feature but this one does not use."""
     columns = LabelSet(MAX_COLUMN_LENGTH)
     return {
-        columns.add_label(column.removeprefix(KML_DATA_PREFIX)): value
+        columns.add_label(GPX_COLUMN_LABELS.get(column, column).removeprefix(KML_DATA_PREFIX)): value
         for column, value in attributes.items()
         if value is not None and column not in KML_STYLE_COLUMNS
     }
