@@ -79,7 +79,9 @@ def _select_xml_attributes(attributes: dict[str, object]) -> dict[str, object]:
     """Drop the columns that the driver adds to every feature but this one does not use."""
     columns = LabelSet(MAX_COLUMN_LENGTH)
     return {
-        columns.add_label(GPX_COLUMN_LABELS.get(column, column).removeprefix(KML_DATA_PREFIX)): value
+        columns.add_label(
+            GPX_COLUMN_LABELS.get(column, column).removeprefix(KML_DATA_PREFIX)
+        ): value
         for column, value in attributes.items()
         if value is not None and column not in KML_STYLE_COLUMNS
     }
