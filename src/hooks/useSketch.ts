@@ -1,9 +1,10 @@
 import {randomUUID} from 'expo-crypto';
+import {useMemo} from 'react';
 import {useStore} from 'zustand';
+import type {MapState} from '../store/mapStore';
 import {NO_SKETCH, type Sketch, type SketchState} from '../store/sketchStore';
 import type {Point} from '../types/api';
 import type {LatLng} from '../types/geometry';
-import {getGeometryBounds} from '../utils/map/bounds';
 import {
   createOutline,
   roundPosition,
@@ -11,12 +12,12 @@ import {
 } from '../utils/sketch/outline';
 import {
   appendVertex,
+  moveVertex,
   removeLastVertex,
   type VertexIndex,
 } from '../utils/sketch/vertices';
+import {useMapState} from './useMap';
 import {useWorkspace} from './useWorkspace';
-
-const EDITING_MAX_ZOOM = 19;
 
 export function useSketchState<Value>(
   select: (state: SketchState) => Value,
@@ -26,6 +27,20 @@ export function useSketchState<Value>(
 
 export function useIsSketching(): boolean {
   return useSketchState(state => state.sketch !== null);
+}
+
+/** Returns `outline` with its held vertex, if it has one, at the selected position. */
+export function useAdjustedOutline(
+  outline: Outline,
+  selectCursor: (state: MapState) => LatLng | null | undefined,
+): Outline {
+  const heldVertex = useSketchState(state => state.heldVertex);
+  const cursor = useMapState(state => heldVertex && selectCursor(state));
+  return useMemo(
+    () =>
+      heldVertex && cursor ? moveVertex(outline, heldVertex, cursor) : outline,
+    [outline, heldVertex, cursor],
+  );
 }
 
 export function useSketchActions() {
@@ -59,8 +74,6 @@ export function useSketchActions() {
         tool: kind === 'spot' ? 'place' : 'adjust',
         outline: createOutline(geometry),
       });
-      const bounds = getGeometryBounds(geometry);
-      mapStore.setState({cameraTarget: {bounds, maxZoom: EDITING_MAX_ZOOM}});
     },
 
     closeSketch: () => sketchStore.setState(NO_SKETCH),
@@ -82,15 +95,24 @@ export function useSketchActions() {
     },
 
     undoAdjustment(): void {
-      const {undoStack} = sketchStore.getState();
-      updateSketch(({outline}) => ({outline: undoStack.at(-1) ?? outline}), {
-        undoStack: undoStack.slice(0, -1),
-      });
+      const {undoStack, previousTool} = sketchStore.getState();
+      const outline = undoStack.at(-1);
+      if (outline) {
+        updateSketch(() => ({outline}), {undoStack: undoStack.slice(0, -1)});
+      } else if (previousTool) {
+        updateSketch(() => ({tool: previousTool}), {previousTool: null});
+      }
     },
 
     /** Marks and centres the crossing, and switches to the tool that can remove it. */
     showCrossing(crossing: LatLng): void {
-      updateSketch(() => ({tool: 'adjust'}), {crossing});
+      const {sketch} = sketchStore.getState();
+      updateSketch(
+        () => ({tool: 'adjust'}),
+        sketch?.tool === 'adjust'
+          ? {crossing}
+          : {crossing, previousTool: sketch?.tool},
+      );
       mapStore.setState({cameraTarget: {center: crossing}});
     },
   };

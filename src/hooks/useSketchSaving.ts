@@ -6,27 +6,18 @@ import {
 import {showToast} from '../services/toast';
 import type {Sketch} from '../store/sketchStore';
 import type {PointCreate} from '../types/api';
-import {createAreaGeometry, roundPosition} from '../utils/sketch/outline';
 import {useDialogs} from './useDialogs';
 import {useMapActions} from './useMap';
 import {useSketchActions} from './useSketch';
 import {useWorkspace} from './useWorkspace';
 
-/** Saves the sketch, then closes it and opens its point. Only a new point needs a name. */
+/** Saves the sketch, then closes it and opens its point. Only a new point uses `name`. */
 export function useSketchSaving(sketch: Sketch) {
   const workspace = useWorkspace();
   const {confirmAction} = useDialogs();
-  const {getMapCenter, openSheet} = useMapActions();
+  const {openSheet} = useMapActions();
   const {closeSketch} = useSketchActions();
   const {pointId, original} = sketch;
-
-  function getGeometry(): PointCreate['geometry'] {
-    if (sketch.tool !== 'place') {
-      return createAreaGeometry(sketch.outline);
-    }
-    const {lat, lng} = roundPosition(getMapCenter()!);
-    return {type: 'Point', coordinates: [lng, lat]};
-  }
 
   const confirmOverwrite = () =>
     confirmAction({
@@ -37,25 +28,25 @@ export function useSketchSaving(sketch: Sketch) {
     });
 
   return useMutation({
-    async mutationFn(name: string) {
-      const geometry = getGeometry();
+    async mutationFn(content: Pick<PointCreate, 'name' | 'geometry'>) {
       if (original) {
-        const target = {pointId, original};
-        if (
-          !(await saveSketchedGeometry(
-            workspace,
-            target,
-            geometry,
-            confirmOverwrite,
-          ))
-        ) {
+        const isSaved = await saveSketchedGeometry(
+          workspace,
+          {pointId, original},
+          content.geometry,
+          confirmOverwrite,
+        );
+        if (!isSaved) {
           return;
         }
       } else {
-        await createSketchedPoint(workspace, sketch, {name, geometry});
+        await createSketchedPoint(workspace, sketch, content);
       }
-      closeSketch();
-      openSheet({type: 'point', pointId});
+      // During a slow request the user may have started another sketch.
+      if (workspace.sketchStore.getState().sketch?.pointId === pointId) {
+        closeSketch();
+        openSheet({type: 'point', pointId});
+      }
       showToast('Saved');
     },
   });

@@ -1,5 +1,5 @@
 import type {Sketch} from '../store/sketchStore';
-import type {PointCreate} from '../types/api';
+import type {PointCreate, PointDetail} from '../types/api';
 import {areValuesEqual} from '../utils/pointChanges';
 import {hasErrorCode} from './api/apiError';
 import {createPoint} from './api/points';
@@ -15,14 +15,30 @@ export async function createSketchedPoint(
   content: {name: string; geometry: Geometry},
 ): Promise<void> {
   const {api, pointCache, sketchStore} = workspace;
+  const setSentBody = (sentBody: Sketch['sentBody']) =>
+    sketchStore.setState(state =>
+      state.sketch?.pointId === sketch.pointId
+        ? {sketch: {...state.sketch, sentBody}}
+        : state,
+    );
   const body = sketch.sentBody ?? {id: sketch.pointId, ...content, fields: []};
-  sketchStore.setState({sketch: {...sketch, sentBody: body}});
-  const point = await createPoint(api, body).catch(error => {
-    if (hasErrorCode(error, 'validation_failed', 'offline')) {
-      sketchStore.setState({sketch});
+  setSentBody(body);
+  let point: PointDetail;
+  try {
+    point = await createPoint(api, body);
+  } catch (error) {
+    if (hasErrorCode(error, 'offline')) {
+      setSentBody(sketch.sentBody);
+    } else if (hasErrorCode(error, 'validation_failed')) {
+      setSentBody(null);
+      // The rejected body was an earlier one, so `content` may be valid.
+      if (sketch.sentBody) {
+        const unsentSketch = {...sketch, sentBody: null};
+        return createSketchedPoint(workspace, unsentSketch, content);
+      }
     }
     throw error;
-  });
+  }
   await pointCache.storePoint(point);
   if (
     !areValuesEqual(

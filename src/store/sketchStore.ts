@@ -28,6 +28,8 @@ export interface SketchState {
   heldVertex: VertexIndex | null;
   /** Where the outline crossed itself at the last attempt to save. */
   crossing: LatLng | null;
+  /** The tool that a crossing replaced with `adjust`. The last Undo returns to it. */
+  previousTool: Sketch['tool'] | null;
 }
 
 export const NO_SKETCH: SketchState = {
@@ -35,6 +37,7 @@ export const NO_SKETCH: SketchState = {
   undoStack: [],
   heldVertex: null,
   crossing: null,
+  previousTool: null,
 };
 
 /** A new shape survives a restart. A changed one does not: it can exceed AsyncStorage's row limit. */

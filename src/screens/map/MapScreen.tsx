@@ -17,8 +17,10 @@ import {PointMap} from './PointMap';
 import {SearchMarker} from './SearchMarker';
 import {AddPointButton} from './sketch/AddPointButton';
 import {Crosshair} from './sketch/Crosshair';
+import {SketchMapButtons} from './sketch/SketchMapButtons';
 import {SketchOverlays} from './sketch/SketchOverlays';
 import {SketchPanel} from './sketch/SketchPanel';
+import {useSketchFraming} from './sketch/useSketchFraming';
 import {SyncBanner} from './SyncStatus';
 import {AccuracyPill} from './tracking/AccuracyPill';
 import {LocateButton} from './tracking/LocateButton';
@@ -32,6 +34,7 @@ export function MapScreen() {
   const {insets, onScreenLayout, onBottomBarLayout} = useMapLayout();
   const hasActiveTrack = useHasActiveTrack();
   const sketch = useSketchState(state => state.sketch);
+  const frameSketch = useSketchFraming(sketch);
   return (
     <View style={styles.screen} onLayout={onScreenLayout}>
       <PointMap
@@ -51,9 +54,13 @@ export function MapScreen() {
         />
         <TileFailureBanner />
         <DraftsBanner style={shadows.card} />
-        {!sketch && <AddPointButton />}
+        {sketch ? <SketchMapButtons /> : <AddPointButton />}
       </MapTopBar>
-      <MapBottomBar onLayout={onBottomBarLayout}>
+      <MapBottomBar
+        onLayout={event => {
+          onBottomBarLayout(event);
+          frameSketch();
+        }}>
         {sketch ? (
           <SketchPanel sketch={sketch} />
         ) : (

@@ -31,6 +31,10 @@ const MESSAGES: Record<string, string> = {
 
 /** Returns the sentence that tells the user why an action failed. */
 export function getErrorMessage(error: unknown): string {
-  const message = error instanceof ApiError ? MESSAGES[error.code] : undefined;
+  // No form field shows a geometry's error, which the server words for users.
+  const message =
+    error instanceof ApiError
+      ? (error.fieldErrors.geometry ?? MESSAGES[error.code])
+      : undefined;
   return message ?? 'Something went wrong. Try again.';
 }

@@ -49,6 +49,11 @@ export function roundPosition({lat, lng}: LatLng): LatLng {
   return {lat: Number(lat.toFixed(7)), lng: Number(lng.toFixed(7))};
 }
 
+export function createSpotGeometry(position: LatLng): PointCreate['geometry'] {
+  const {lat, lng} = roundPosition(position);
+  return {type: 'Point', coordinates: [lng, lat]};
+}
+
 /** Returns the geodesic size without holes, and the length of the outer rings. */
 export function measureOutline(outline: Outline) {
   let areaM2 = 0;

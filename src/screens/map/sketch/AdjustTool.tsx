@@ -2,7 +2,11 @@ import {useMemo} from 'react';
 import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {useMapActions, useMapState} from '../../../hooks/useMap';
-import {useSketchActions, useSketchState} from '../../../hooks/useSketch';
+import {
+  useAdjustedOutline,
+  useSketchActions,
+  useSketchState,
+} from '../../../hooks/useSketch';
 import {
   MIN_RING_VERTEX_COUNT,
   roundPosition,
@@ -83,10 +87,16 @@ function VertexButtons({outline, doneButton}: ToolProps) {
 export function AdjustTool(props: ToolProps) {
   const {holdVertex, undoAdjustment} = useSketchActions();
   const isHolding = useSketchState(state => state.heldVertex !== null);
-  const hasHistory = useSketchState(state => state.undoStack.length > 0);
+  const hasHistory = useSketchState(
+    state => state.undoStack.length > 0 || state.previousTool !== null,
+  );
+  const adjustedOutline = useAdjustedOutline(
+    props.outline,
+    state => state.viewport?.center,
+  );
   return (
     <>
-      <OutlineStats outline={props.outline} />
+      <OutlineStats outline={adjustedOutline} />
       <ToolRow
         canUndo={isHolding || hasHistory}
         onUndo={isHolding ? () => holdVertex(null) : undoAdjustment}>

@@ -3,10 +3,10 @@ import {AreaOverlay} from '../../../components/map/AreaOverlay';
 import {DraftOutline} from '../../../components/map/DraftOutline';
 import {SpotOverlay} from '../../../components/map/SpotOverlay';
 import {useMapState} from '../../../hooks/useMap';
-import {useSketchState} from '../../../hooks/useSketch';
+import {useAdjustedOutline, useSketchState} from '../../../hooks/useSketch';
 import {areBoundsIntersecting} from '../../../utils/map/bounds';
 import {listOutlinePolygons, type Outline} from '../../../utils/sketch/outline';
-import {listEdges, moveVertex} from '../../../utils/sketch/vertices';
+import {listEdges} from '../../../utils/sketch/vertices';
 
 /** With more vertices in view, handles would hide the outline; zooming in shows them. */
 const MAX_HANDLE_COUNT = 150;
@@ -36,16 +36,10 @@ function VertexHandles({outline}: {outline: Outline}) {
 }
 
 function AdjustedOutline({outline}: {outline: Outline}) {
-  const heldVertex = useSketchState(state => state.heldVertex);
-  const cursor = useMapState(state => heldVertex && state.center);
+  const adjustedOutline = useAdjustedOutline(outline, state => state.center);
   const polygons = useMemo(
-    () =>
-      listOutlinePolygons(
-        heldVertex && cursor
-          ? moveVertex(outline, heldVertex, cursor)
-          : outline,
-      ),
-    [outline, heldVertex, cursor],
+    () => listOutlinePolygons(adjustedOutline),
+    [adjustedOutline],
   );
   return polygons.map((rings, index) => (
     <AreaOverlay

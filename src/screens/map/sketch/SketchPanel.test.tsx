@@ -1,6 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createFakeBackend} from '../../../../dev/fake-backend';
-import {getSymbolsByLabel, loadMap, panMap} from '../../../../dev/testing/map';
+import {
+  getSymbolsByLabel,
+  loadMap,
+  panMap,
+  tapMap,
+} from '../../../../dev/testing/map';
 import {openAreaSheet} from '../../../../dev/testing/pointScreens';
 import {
   chooseMenuAction,
@@ -8,13 +13,21 @@ import {
   pressButton,
   renderApp,
 } from '../../../../dev/testing/renderApp';
-import {createUser} from '../../../../dev/testing/seeding';
+import {createSpot, createUser} from '../../../../dev/testing/seeding';
 import {fetchPoint} from '../../../services/api/points';
 
 const TRIANGLE = [
   [5, 52],
   [5.002, 52],
   [5.002, 52.002],
+];
+
+const GATE_VIEW = [4.999, 51.99999, 5.001, 52.00001];
+const SELF_INTERSECTING_RING = [
+  [5, 52],
+  [5.002, 52.002],
+  [5.002, 52],
+  [5, 52.002],
 ];
 
 async function moveCrosshair([lng, lat]) {
@@ -43,6 +56,13 @@ async function drawCorners(positions) {
   return context;
 }
 
+async function editBoundary() {
+  const context = await openAreaSheet('owner');
+  await chooseMenuAction('More actions', 'Edit boundary');
+  await screen.findByText('Edit area');
+  return context;
+}
+
 async function submitName(name) {
   await enterText('Name', name);
   await screen.findByDisplayValue(name);
@@ -50,17 +70,47 @@ async function submitName(name) {
 }
 
 test('a self-crossing outline is explained before saving', async () => {
-  const {backend} = await drawCorners([
-    [5, 52],
-    [5.002, 52.002],
-    [5.002, 52],
-    [5, 52.002],
-  ]);
+  const {backend} = await drawCorners(SELF_INTERSECTING_RING);
 
   await pressButton('Done');
 
   expect(await screen.findByText(/crosses itself/)).toBeOnTheScreen();
   expect(backend.switches.countRequests('POST /points')).toBe(0);
+});
+
+test('Undo returns from a crossing to drawing', async () => {
+  await drawCorners(SELF_INTERSECTING_RING);
+  await pressButton('Done');
+  await screen.findByText(/crosses itself/);
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText(/on each corner/)).toBeOnTheScreen();
+});
+
+test('a slow save does not close a later sketch', async () => {
+  const {backend} = await startSketch('Place a spot');
+  const releaseRequest = backend.switches.holdRequest('POST /points');
+  panMap(GATE_VIEW);
+  await pressButton('Save spot here');
+  await submitName('Gate');
+  await pressButton('Cancel');
+  await pressButton('Close');
+  await pressButton('Draw');
+
+  releaseRequest();
+
+  await screen.findByText('Saved');
+  expect(screen.getByText('New area')).toBeOnTheScreen();
+});
+
+test('the layers open during a sketch', async () => {
+  await startSketch('Draw an area');
+  await screen.findByText('New area');
+
+  await pressButton('Layers');
+
+  expect(await screen.findByText('Satellite')).toBeOnTheScreen();
 });
 
 test('a retry after a lost response creates one area, with the latest name', async () => {
@@ -109,11 +159,13 @@ test('a walked boundary becomes an area', async () => {
   expect(geometry.coordinates).toEqual([[...TRIANGLE, TRIANGLE[0]]]);
 });
 
-test('a spot is placed under the crosshair', async () => {
+test('a spot keeps the crosshair position from before it was named', async () => {
   const {fetchPoints} = await startSketch('Place a spot');
-  panMap([4.999, 51.99999, 5.001, 52.00001]);
+  panMap(GATE_VIEW);
 
   await pressButton('Save spot here');
+  await screen.findByText('Name this spot');
+  panMap([5, 52, 5.002, 52.002]);
   await submitName('Gate');
 
   await screen.findByText('Saved');
@@ -123,9 +175,7 @@ test('a spot is placed under the crosshair', async () => {
 });
 
 test("a moved corner is saved over someone's edit of an item", async () => {
-  const {owner, area, saveAsOwner} = await openAreaSheet('owner');
-  await chooseMenuAction('More actions', 'Edit boundary');
-  await screen.findByText('Edit area');
+  const {owner, area, saveAsOwner} = await editBoundary();
   await saveAsOwner({Crop: 'Oats'});
 
   await moveCrosshair([5.002, 52.002]);
@@ -141,9 +191,7 @@ test("a moved corner is saved over someone's edit of an item", async () => {
 });
 
 test('a removed corner is saved', async () => {
-  const {owner, area} = await openAreaSheet('owner');
-  await chooseMenuAction('More actions', 'Edit boundary');
-  await screen.findByText('Edit area');
+  const {owner, area} = await editBoundary();
 
   await moveCrosshair([5, 52.002]);
   await pressButton('Remove corner');
@@ -152,4 +200,47 @@ test('a removed corner is saved', async () => {
   await screen.findByText('Saved');
   const {geometry} = await fetchPoint(owner.api, area.id);
   expect(geometry.coordinates).toEqual([[...TRIANGLE, TRIANGLE[0]]]);
+});
+
+test('a corner is inserted into the nearest edge', async () => {
+  const {owner, area} = await editBoundary();
+
+  await moveCrosshair([5.003, 52.001]);
+  await pressButton('Add corner');
+  await pressButton('Done');
+
+  await screen.findByText('Saved');
+  const {geometry} = await fetchPoint(owner.api, area.id);
+  expect(geometry.coordinates[0][2]).toEqual([5.003, 52.001]);
+});
+
+test('the size follows a held corner', async () => {
+  await editBoundary();
+  await moveCrosshair([5.002, 52.002]);
+  await pressButton('Move corner');
+  await screen.findByRole('button', {name: 'Place corner'});
+
+  await moveCrosshair([5.004, 52.004]);
+
+  expect(await screen.findByLabelText('Size: 6.11 ha')).toBeOnTheScreen();
+});
+
+test('a spot is moved to the crosshair', async () => {
+  const backend = createFakeBackend();
+  const user = await createUser(backend, 'Oak Farm');
+  const spot = await createSpot(user);
+  const [lng, lat] = spot.geometry.coordinates;
+  await renderApp({backend, user});
+  await loadMap();
+  await waitFor(() => expect(getSymbolsByLabel()).toHaveProperty([spot.name]));
+  tapMap({lat, lng});
+  await chooseMenuAction('More actions', 'Move spot');
+  await screen.findByText('Edit spot');
+
+  panMap([5.099, 52.09999, 5.101, 52.10001]);
+  await pressButton('Save spot here');
+
+  await screen.findByText('Saved');
+  const {geometry} = await fetchPoint(user.api, spot.id);
+  expect(geometry.coordinates).toEqual([5.1, 52.1]);
 });

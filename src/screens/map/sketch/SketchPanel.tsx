@@ -7,18 +7,25 @@ import {NameDialog} from '../../../components/NameDialog';
 import {SheetHeader} from '../../../components/Sheet';
 import {useBackButton} from '../../../hooks/useBackButton';
 import {useDialogs} from '../../../hooks/useDialogs';
-import {useMapState} from '../../../hooks/useMap';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useMapActions, useMapState} from '../../../hooks/useMap';
 import {useSketchActions, useSketchState} from '../../../hooks/useSketch';
 import {useSketchSaving} from '../../../hooks/useSketchSaving';
+import {showErrorToast} from '../../../services/toast';
 import type {Sketch} from '../../../store/sketchStore';
 import {BAR_MAX_FONT_SCALE} from '../../../styles/theme';
+import type {PointCreate} from '../../../types/api';
 import {MAX_POINT_NAME_LENGTH} from '../../../utils/pointRules';
 import {findCrossing} from '../../../utils/sketch/crossing';
-import {MIN_RING_VERTEX_COUNT} from '../../../utils/sketch/outline';
+import {
+  createAreaGeometry,
+  createSpotGeometry,
+  measureOutline,
+  MIN_RING_VERTEX_COUNT,
+} from '../../../utils/sketch/outline';
 import {MapPanel} from '../MapPanel';
 import {AdjustTool} from './AdjustTool';
 import {DrawTool} from './DrawTool';
-import {PlaceTool} from './PlaceTool';
 import {WalkTool} from './WalkTool';
 
 const HINTS: Record<Sketch['tool'], string> = {
@@ -32,11 +39,17 @@ export function SketchPanel({sketch}: {sketch: Sketch}) {
   const {tool, outline, original} = sketch;
   const {confirmAction} = useDialogs();
   const {closeSketch, showCrossing} = useSketchActions();
+  const {getMapCenter} = useMapActions();
+  const {formatArea} = useFormatters();
   const saving = useSketchSaving(sketch);
   const hasCrossing = useSketchState(state => state.crossing !== null);
   const isAdjusted = useSketchState(state => state.undoStack.length > 0);
   const isMapReady = useMapState(state => state.center !== null);
-  const [isNaming, setIsNaming] = useState(false);
+  // Fixed when the dialog opens, because a keyboard can shift the map's centre.
+  const [unnamedGeometry, setUnnamedGeometry] = useState<
+    PointCreate['geometry'] | null
+  >(null);
+  const isNaming = unnamedGeometry !== null;
   const kind = tool === 'place' ? 'spot' : 'area';
   const vertexCount = outline[0]?.vertices.length ?? 0;
 
@@ -60,10 +73,19 @@ export function SketchPanel({sketch}: {sketch: Sketch}) {
     const crossing = kind === 'area' && findCrossing(outline);
     if (crossing) {
       showCrossing(crossing);
-    } else if (original) {
-      saving.mutate(original.name);
+      return;
+    }
+    const geometry =
+      kind === 'spot'
+        ? createSpotGeometry(getMapCenter()!)
+        : createAreaGeometry(outline);
+    if (original) {
+      // A banner would resize the panel, and move the crosshair off a spot.
+      const onError = (error: Error) =>
+        kind === 'spot' && showErrorToast(error);
+      saving.mutate({name: original.name, geometry}, {onError});
     } else {
-      setIsNaming(true);
+      setUnnamedGeometry(geometry);
     }
   }
 
@@ -104,18 +126,27 @@ export function SketchPanel({sketch}: {sketch: Sketch}) {
           {HINTS[tool]}
         </AppText>
       )}
-      {!isNaming && <ErrorBanner error={saving.error} onRetry={finishSketch} />}
-      {tool === 'place' && <PlaceTool {...toolProps} />}
+      {kind === 'area' && !isNaming && (
+        <ErrorBanner error={saving.error} onRetry={finishSketch} />
+      )}
+      {tool === 'place' && doneButton}
       {tool === 'draw' && <DrawTool {...toolProps} />}
       {tool === 'walk' && <WalkTool {...toolProps} isSuspended={isNaming} />}
       {tool === 'adjust' && <AdjustTool {...toolProps} />}
       {isNaming && (
         <NameDialog
           title={`Name this ${kind}`}
-          initialName={saving.variables}
+          message={
+            kind === 'area'
+              ? `Size: ${formatArea(measureOutline(outline).areaM2)}`
+              : undefined
+          }
+          initialName={saving.variables?.name}
           maxLength={MAX_POINT_NAME_LENGTH}
-          submitName={saving.mutateAsync}
-          onClose={() => setIsNaming(false)}
+          submitName={name =>
+            saving.mutateAsync({name, geometry: unnamedGeometry})
+          }
+          onClose={() => setUnnamedGeometry(null)}
         />
       )}
     </MapPanel>

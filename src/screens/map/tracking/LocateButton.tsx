@@ -1,18 +1,8 @@
-import {useCurrentLocation} from '../../../hooks/useCurrentLocation';
 import {MapToolbarButton} from '../MapToolbar';
-import {useCenterOnPosition} from './useCenterOnPosition';
+import {useLocateUser} from './useLocateUser';
 
 export function LocateButton() {
-  const {requestFix, isLocating} = useCurrentLocation();
-  const centerOnPosition = useCenterOnPosition();
-
-  async function locateUser() {
-    const fix = isLocating ? null : await requestFix();
-    if (fix) {
-      centerOnPosition(fix);
-    }
-  }
-
+  const {locateUser, isLocating} = useLocateUser();
   return (
     <MapToolbarButton
       label={isLocating ? 'Locating…' : 'Locate me'}

@@ -18,13 +18,23 @@ import {
 } from '../../../utils/pointHistory';
 import {describeChange} from './describeChange';
 
-export function ChangeRow({
-  point,
-  change,
-}: {
+const EXCERPT_LENGTH = 120;
+const EXCERPT_LINE_COUNT = 4;
+
+interface ChangeRowProps {
   point: Point;
   change: PointChange;
-}) {
+  /** The item's label after later renames. */
+  currentLabel: string | null;
+}
+
+function getExcerpt(text: string): string {
+  const lines = text.split('\n', EXCERPT_LINE_COUNT).join('\n');
+  const excerpt = Array.from(lines).slice(0, EXCERPT_LENGTH).join('');
+  return excerpt === text ? text : `${excerpt}…`;
+}
+
+export function ChangeRow({point, change, currentLabel}: ChangeRowProps) {
   const styles = useStyles();
   const formatters = useFormatters();
   const {confirmAction} = useDialogs();
@@ -32,12 +42,21 @@ export function ChangeRow({
   const [newFieldId] = useState(randomUUID);
   const author = resolveAuthor(change.author);
   const {title, oldText, newText} = describeChange(change, formatters);
-  const restoreChanges = buildRestoreChanges(point, change, newFieldId);
+  const restoreChanges = buildRestoreChanges(
+    point,
+    {...change, label: currentLabel},
+    newFieldId,
+  );
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isLong = [oldText, newText].some(
+    text => text && getExcerpt(text) !== text,
+  );
+  const oldExcerpt = getExcerpt(oldText ?? '');
 
   async function restoreValue(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: `Restore ${change.label ?? 'the name'}?`,
-      message: `It goes back to “${oldText}”. The current value stays in the history.`,
+      title: `Restore ${currentLabel ?? 'the name'}?`,
+      message: `It goes back to “${oldExcerpt}”. The current value stays in the history.`,
       confirmLabel: 'Restore',
     });
     if (isConfirmed) {
@@ -59,26 +78,35 @@ export function ChangeRow({
           <AppText
             aria-label={`Before: ${oldText}`}
             color="textSecondary"
-            numberOfLines={4}
             style={styles.oldValue}>
-            {oldText}
+            {isExpanded ? oldText : oldExcerpt}
           </AppText>
         )}
         {newText !== null && (
-          <AppText aria-label={`After: ${newText}`} numberOfLines={4}>
-            {newText}
+          <AppText aria-label={`After: ${newText}`}>
+            {isExpanded ? newText : getExcerpt(newText)}
           </AppText>
+        )}
+        {isLong && (
+          <Button
+            label={isExpanded ? 'Show less' : 'Show all'}
+            icon={isExpanded ? 'expand-less' : 'expand-more'}
+            variant="text"
+            shape="pill"
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.action}
+          />
         )}
         {restoreChanges && (
           <Button
             label="Restore this value"
-            accessibilityLabel={`Restore this value: ${oldText}`}
+            accessibilityLabel={`Restore this value: ${oldExcerpt}`}
             icon="restore"
             variant="text"
             shape="pill"
             isBusy={update.isPending}
             onPress={restoreValue}
-            style={styles.restore}
+            style={styles.action}
           />
         )}
       </View>
@@ -96,7 +124,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   content: {flex: 1, gap: 2},
   oldValue: {textDecorationLine: 'line-through'},
-  restore: {
+  action: {
     alignSelf: 'flex-start',
     marginLeft: -spacing.sm,
     marginBottom: -spacing.sm,

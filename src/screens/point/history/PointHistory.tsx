@@ -5,6 +5,7 @@ import {SkeletonRows} from '../../../components/Skeleton';
 import {usePointHistory} from '../../../hooks/usePointHistory';
 import {spacing} from '../../../styles/theme';
 import type {CachedPoint} from '../../../types/point';
+import {findCurrentLabel} from '../../../utils/pointHistory';
 import {ChangeRow} from './ChangeRow';
 
 export function PointHistory({point}: {point: CachedPoint}) {
@@ -13,7 +14,12 @@ export function PointHistory({point}: {point: CachedPoint}) {
     <View style={styles.list}>
       {history.isPending && <SkeletonRows rowCount={3} />}
       {history.data?.map(change => (
-        <ChangeRow key={change.id} point={point} change={change} />
+        <ChangeRow
+          key={change.id}
+          point={point}
+          change={change}
+          currentLabel={findCurrentLabel(change, history.data)}
+        />
       ))}
       <View style={styles.footer}>
         <ErrorBanner error={history.error} onRetry={history.refetch} />
