@@ -5,7 +5,7 @@ import {
   type InfiniteData,
 } from '@tanstack/react-query';
 import {randomUUID} from 'expo-crypto';
-import {useRef} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {ignoreNotFound} from '../services/api/apiError';
 import {
   createComment,
@@ -56,12 +56,25 @@ function useCommentCacheUpdate(postId: string) {
   };
 }
 
-/** A failed attempt may have been saved: the same text repeats it, and other text replaces it. */
-export function useCreateComment(postId: string) {
+/**
+ * A failed attempt may have been saved: the same text repeats it, and other
+ * text replaces it. Once the list shows it, it counts as saved.
+ */
+export function useCreateComment(
+  postId: string,
+  onSaved: (body: string) => void,
+) {
   const {api} = useWorkspace();
+  const comments = useComments(postId).data;
   const updateCache = useCommentCacheUpdate(postId);
   const attempt = useRef<CommentCreate | null>(null);
-  return useMutation({
+
+  function finishAttempt(body: string): void {
+    attempt.current = null;
+    onSaved(body);
+  }
+
+  const creation = useMutation({
     async mutationFn(body: string) {
       if (attempt.current && attempt.current.body !== body) {
         await deleteComment(api, postId, attempt.current.id).catch(
@@ -71,10 +84,28 @@ export function useCreateComment(postId: string) {
       }
       attempt.current ??= {id: randomUUID(), body};
       const comment = await createComment(api, postId, attempt.current);
-      attempt.current = null;
+      finishAttempt(body);
       updateCache(comment.id, comment);
     },
   });
+
+  const finishListedAttempt = useEffectEvent((listedComments: Comment[]) => {
+    const failedAttempt = attempt.current;
+    if (
+      failedAttempt &&
+      listedComments.some(({id}) => id === failedAttempt.id)
+    ) {
+      finishAttempt(failedAttempt.body);
+      creation.reset();
+    }
+  });
+  useEffect(() => {
+    if (creation.isError && comments) {
+      finishListedAttempt(comments);
+    }
+  }, [creation.isError, comments]);
+
+  return creation;
 }
 
 export function useDeleteComment(postId: string) {

@@ -17,8 +17,9 @@ async function openPost(team, post) {
   return {...team, ...app, post};
 }
 
-async function openNewPost() {
+async function openNewPost({refusesSockets = false} = {}) {
   const team = await createPostTeam();
+  team.backend.switches.refusesSockets = refusesSockets;
   return openPost(team, await seedPost(team.owner, {pointId: team.pointId}));
 }
 
@@ -37,7 +38,7 @@ test.each([
   ['repeats the same text', 'On my way'],
   ['replaces edited text', 'On my way now'],
 ])('a retry after a lost response %s', async (_title, retryText) => {
-  const {backend, owner, post} = await openNewPost();
+  const {backend, owner, post} = await openNewPost({refusesSockets: true});
   backend.switches.failRequests('POST /posts/*/comments', 'lostResponse');
   await sendComment('On my way');
   await screen.findByRole('button', {name: 'Retry'});
@@ -48,6 +49,28 @@ test.each([
   expect((await fetchComments(owner.api, post.id)).items).toMatchObject([
     {body: retryText},
   ]);
+});
+
+test('a comment that is listed despite a lost response is not replaced by the next one', async () => {
+  const {backend, owner, post} = await openNewPost();
+  backend.switches.failRequests('POST /posts/*/comments', 'lostResponse');
+  await sendComment('On my way');
+  await waitForEmptyInput();
+
+  await sendComment('Done');
+
+  await waitForEmptyInput();
+  expect((await fetchComments(owner.api, post.id)).items).toHaveLength(2);
+});
+
+test('leaving with an unsent comment asks first', async () => {
+  await openNewPost();
+  await enterText('Comment', 'On my way');
+
+  await pressButton('Back');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('On my way');
 });
 
 test('an offline comment is blocked and stays in the input', async () => {

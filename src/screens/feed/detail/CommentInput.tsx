@@ -19,8 +19,11 @@ interface CommentInputProps {
 export function CommentInput({ref, postId, onSend}: CommentInputProps) {
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
-  const creation = useCreateComment(postId);
   const [text, setText] = useState('');
+  // Keeps what the user typed while the request was in flight.
+  const creation = useCreateComment(postId, savedText =>
+    setText(currentText => currentText.replace(savedText, '').trimStart()),
+  );
   const hasText = text.trim() !== '';
   const error = findCommentError(text);
   const canSend = hasText && !error && !creation.isPending;
@@ -34,11 +37,7 @@ export function CommentInput({ref, postId, onSend}: CommentInputProps) {
       return;
     }
     onSend();
-    creation.mutate(text, {
-      // Keeps what the user typed while the request was in flight.
-      onSuccess: () =>
-        setText(currentText => currentText.replace(text, '').trimStart()),
-    });
+    creation.mutate(text);
   }
 
   return (

@@ -22,7 +22,7 @@ export function PostThread({post}: {post: Post}) {
   const input = useRef<TextInput>(null);
   const isScrollPending = useRef(false);
 
-  function revealSentComment(): void {
+  function scrollToSentComment(): void {
     if (isScrollPending.current) {
       isScrollPending.current = false;
       scrollView.current?.scrollToEnd();
@@ -37,7 +37,7 @@ export function PostThread({post}: {post: Post}) {
       <ScrollView
         ref={scrollView}
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={revealSentComment}>
+        onContentSizeChange={scrollToSentComment}>
         <View style={styles.content}>
           <OfflineBanner detail="showing the saved post" />
           <Card>
