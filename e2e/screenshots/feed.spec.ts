@@ -54,9 +54,13 @@ test("posts in a point's sheet", async ({openApp, demo}) => {
 });
 
 test('feed without posts', async ({openApp}) => {
-  const page = await openApp(await createUser(server, 'Oak Farm'));
-  const stopFailing = await failRequests(page, 'GET /posts');
-  const releaseRequests = await stallRequests(page, 'GET /posts');
+  let stopFailing, releaseRequests;
+  const page = await openApp(await createUser(server, 'Oak Farm'), {
+    async beforeLoad(newPage) {
+      stopFailing = await failRequests(newPage, 'GET /posts');
+      releaseRequests = await stallRequests(newPage, 'GET /posts');
+    },
+  });
   await openFeed(page);
   await captureState(page, 'feed/loading');
 

@@ -1,4 +1,5 @@
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -7,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 import {useState} from 'react';
 import {ignoreNotFound} from '../services/api/apiError';
+import type {ApiClient} from '../services/api/client';
 import {
   deletePost,
   fetchFeed,
@@ -21,17 +23,29 @@ import {buildQueryKey} from './queryKeys';
 import {useIsOnline} from './useRuntime';
 import {useWorkspace} from './useWorkspace';
 
+function buildFeedQuery(api: ApiClient) {
+  return infiniteQueryOptions({
+    ...CURSOR_PAGING,
+    queryKey: postKeys.feed,
+    queryFn: ({pageParam}) => fetchFeed(api, pageParam),
+    meta: {isPersisted: true},
+  });
+}
+
+/** Keeps the feed cached for offline use while its tab is not open. It causes no render. */
+export function useFeedCaching(): void {
+  const {api} = useWorkspace();
+  useInfiniteQuery({...buildFeedQuery(api), notifyOnChangeProps: []});
+}
+
 export function useFeed() {
   const {api} = useWorkspace();
   const client = useQueryClient();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const query = useInfiniteQuery({
-    ...CURSOR_PAGING,
-    queryKey: postKeys.feed,
-    queryFn: ({pageParam}) => fetchFeed(api, pageParam),
+    ...buildFeedQuery(api),
     select: ({pages}) => listItems(pages),
-    meta: {isPersisted: true},
   });
 
   /** Fetches only the first page again. Offline, every cached page stays. */

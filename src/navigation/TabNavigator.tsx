@@ -5,6 +5,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components/Icon';
 import {useFriendships} from '../hooks/useFriendships';
+import {useFeedCaching} from '../hooks/usePosts';
 import {useTheme} from '../styles/themeContext';
 import type {TabRoutes} from '../types/navigation';
 import {FeedNavigator} from './FeedNavigator';
@@ -33,6 +34,7 @@ export function TabNavigator() {
   const {colors} = useTheme();
   const {bottom} = useSafeAreaInsets();
   const requestCount = useFriendships().data?.incoming.length;
+  useFeedCaching();
   return (
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}

@@ -28,12 +28,18 @@ export function FeedList({feed, placeholder}: FeedListProps) {
   const list = useRef<FlashListRef<Post>>(null);
   useScrollToTop(list);
 
-  const ownNewestPostId = posts[0]?.authorId === account.id && posts[0].id;
+  // Shows the user's new post. An older one that a deletion moves to the top scrolls nothing.
+  const [firstPost] = posts;
+  const latestPostTime = useRef(0);
   useEffect(() => {
-    if (ownNewestPostId) {
-      list.current?.scrollToTop();
+    const postTime = firstPost ? Date.parse(firstPost.createdAt) : 0;
+    if (postTime > latestPostTime.current) {
+      latestPostTime.current = postTime;
+      if (firstPost?.authorId === account.id) {
+        list.current?.scrollToTop();
+      }
     }
-  }, [ownNewestPostId]);
+  }, [firstPost, account.id]);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) {

@@ -31,8 +31,8 @@ function countListedPosts() {
 
 test('a failed first load offers Retry, and an empty feed says so', async () => {
   const {backend, owner, openApp} = await createPostTeam();
-  await openApp(owner);
   backend.switches.failRequests('GET /posts', 503, Infinity);
+  await openApp(owner);
   await openTab('Feed');
   await screen.findByText("Couldn't load this");
   backend.switches.clearRules();
@@ -103,8 +103,13 @@ test('a failed like is reverted with a message', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the feed is there after an offline restart', async () => {
-  const {device, restartApp} = await openFeed();
+test('the feed is there after an offline restart, though its tab was never opened', async () => {
+  const {owner, viewer, pointId, openApp} = await createPostTeam();
+  await seedPost(owner, {pointId});
+  const {device, workspace, restartApp} = await openApp(viewer);
+  await waitFor(() =>
+    expect(workspace.postCache.listFeedPosts()).toHaveLength(1),
+  );
   device.network.setOnline(false);
 
   await restartApp();
@@ -132,6 +137,21 @@ test("other users' posts appear and disappear live", async () => {
   await deletePost(owner.api, post.id);
 
   await waitFor(() => expect(countListedPosts()).toBe(1));
+});
+
+test('only my new post scrolls the feed to the top', async () => {
+  const {owner, editor, pointId} = await openFeed('owner');
+  const {ref} = screen.UNSAFE_getByType(FlashList).props;
+  const otherPost = await seedPost(editor, {pointId, caption: 'Gate open'});
+  await screen.findByText('Gate open');
+  const scrollToTop = jest.spyOn(ref.current, 'scrollToTop');
+
+  await deletePost(editor.api, otherPost.id);
+  await waitFor(() => expect(countListedPosts()).toBe(1));
+  expect(scrollToTop).not.toHaveBeenCalled();
+
+  await seedPost(owner, {pointId, caption: 'Gate shut'});
+  await waitFor(() => expect(scrollToTop).toHaveBeenCalled());
 });
 
 test('the owner deletes a post after a confirmation', async () => {
