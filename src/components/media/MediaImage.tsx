@@ -1,5 +1,5 @@
 import {Image, type ImageProps} from 'expo-image';
-import {memo, useState, type ReactNode} from 'react';
+import {memo, useEffect, useRef, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useMediaSource} from '../../hooks/useMedia';
 import {useIsOnline} from '../../hooks/useRuntime';
@@ -7,6 +7,8 @@ import type {ThumbnailSize} from '../../types/media';
 import {Icon} from '../Icon';
 
 const FADE_DURATION_MS = 150;
+/** Doubles with each retry, so that deleted media causes few requests. */
+const FIRST_RETRY_DELAY_MS = 2000;
 
 interface MediaImageProps extends Pick<ImageProps, 'contentFit' | 'onLoad'> {
   mediaId: string;
@@ -16,7 +18,7 @@ interface MediaImageProps extends Pick<ImageProps, 'contentFit' | 'onLoad'> {
   fallback?: ReactNode;
 }
 
-/** Saved media, filling its parent. It is cached, and loads again when the token or the network changes. */
+/** Saved media, filling its parent. It is cached, and a failed load repeats after a delay or a change of token or network. */
 export const MediaImage = memo(function MediaImage({
   mediaId,
   size,
@@ -26,8 +28,23 @@ export const MediaImage = memo(function MediaImage({
   const {source, renewToken} = useMediaSource(mediaId, size);
   const isOnline = useIsOnline();
   const [failure, setFailure] = useState<{source: object; isOnline: boolean}>();
+  const hasFailed = failure?.source === source && failure.isOnline === isOnline;
+  const retryCount = useRef(0);
 
-  if (failure?.source === source && failure.isOnline === isOnline) {
+  useEffect(() => {
+    retryCount.current = 0;
+  }, [source]);
+
+  useEffect(() => {
+    if (!hasFailed || !isOnline) {
+      return;
+    }
+    const delayMs = FIRST_RETRY_DELAY_MS * 2 ** retryCount.current++;
+    const timer = setTimeout(() => setFailure(undefined), delayMs);
+    return () => clearTimeout(timer);
+  }, [hasFailed, isOnline]);
+
+  if (hasFailed) {
     return fallback === undefined ? (
       <View style={[StyleSheet.absoluteFill, styles.fallback]}>
         <Icon

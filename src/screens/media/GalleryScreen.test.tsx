@@ -36,6 +36,17 @@ test('a thumbnail that failed offline loads again when the network returns', asy
   await waitFor(() => expect(listImages()).toHaveLength(imageCount));
 });
 
+test('a thumbnail that failed online loads again by itself', async () => {
+  await openMediaSheet('viewer');
+  await screen.findByRole('button', {name: 'Photo 2 of 2'});
+  const imageCount = listImages().length;
+
+  listImages()[0].props.onError();
+
+  await waitFor(() => expect(listImages()).toHaveLength(imageCount - 1));
+  await waitFor(() => expect(listImages()).toHaveLength(imageCount));
+});
+
 test('a video plays with the access token, and again after a failure', async () => {
   const {runtime, videoId} = await openMediaSheet('viewer');
   await pressButton('Video 1 of 1');
