@@ -48,10 +48,19 @@ test('sheet and gallery', async ({openApp}) => {
   await stopFailing();
   await getButton(page, 'Retry').click();
   await captureState(page, 'media/gallery-video-playing');
-  await getButton(page, 'Close gallery').click();
+});
 
+test('file download', async ({openApp}) => {
+  const owner = await createUser(server, 'Oak Farm');
+  const report = await uploadDocument(owner, REPORT_NAME);
+  await createArea(owner, {
+    fields: [buildField('Reports', 'file', [report.id])],
+  });
+  const page = await openApp(owner);
+  await openPointSheet(page, 'Long Meadow');
   await stallRequests(page, 'GET /media/*');
-  await page.getByRole('button', {name: /^Open Soil/}).click();
+  // A real click would scroll the page while the sheet is still rising.
+  await page.getByRole('button', {name: /^Open Soil/}).dispatchEvent('click');
   await captureState(page, 'media/file-downloading');
 });
 
@@ -84,6 +93,7 @@ test('sending', async ({openApp}) => {
   await openPointEditor(page, 'Long Meadow');
   await getButton(page, 'Add photo to Photos').click();
   await pickFiles(page, 'Choose from library', ['bales.jpg', 'gate.jpg']);
+  await getButton(page, 'Remove photo 4').waitFor();
   await getButton(page, 'Add video to Videos').click();
   await pickFiles(page, 'Record video', ['ploughing.mp4']);
   await getButton(page, 'Remove video 2').waitFor();

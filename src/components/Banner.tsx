@@ -1,7 +1,7 @@
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {isTransientError, hasErrorCode} from '../services/api/apiError';
 import {getErrorMessage} from '../services/api/errorMessages';
-import {radius, sizes, spacing} from '../styles/theme';
+import {BAR_MAX_FONT_SCALE, radius, sizes, spacing} from '../styles/theme';
 import {useTheme} from '../styles/themeContext';
 import {TONES, type Tone} from '../styles/tones';
 import {AppText} from './AppText';
@@ -40,7 +40,10 @@ export function Banner({
         <PressableSurface
           onPress={() => action.onPress()}
           style={styles.action}>
-          <AppText variant="bodyStrong" color={foreground}>
+          <AppText
+            variant="bodyStrong"
+            color={foreground}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
             {action.label}
           </AppText>
         </PressableSurface>
