@@ -36,7 +36,7 @@ export function FormScreen({
       label={submitLabel}
       shape="pill"
       isBusy={isSubmitting}
-      isDisabled={!canSubmit}
+      isDisabled={!canSubmit || upload?.isPicking}
       onPress={onSubmit}
     />
   );

@@ -1,3 +1,4 @@
+import {useEffect, useRef} from 'react';
 import type {Attachment, MediaItem, MediaKind} from '../types/media';
 import {getItemKey} from '../utils/mediaItems';
 import {useAttachmentPicker} from './useAttachmentPicker';
@@ -26,20 +27,26 @@ export function useAttachmentList<Item extends MediaItem>(
     onChange,
   }: AttachmentListOptions<Item>,
 ) {
-  const {title, pickAttachments, isPicking, pickError} =
-    useAttachmentPicker(kinds);
+  const {title, pickAttachments, isPicking, isDisabled, pickError} =
+    useAttachmentPicker(kinds, upload);
+  // The user can remove an item while picked files are still arriving.
+  const itemsRef = useRef(items);
+  useEffect(() => {
+    itemsRef.current = items;
+  }, [items]);
   const {failure} = upload;
   const hasFailedItem = items.some(item => getItemKey(item) === failure?.path);
 
   return {
     addLabel: label ? `${title} to ${label}` : title,
-    hasRoom: items.length < maxCount,
-    isBusy: isPicking || upload.progress !== null,
+    canAddItems: items.length < maxCount,
+    isPicking,
+    isDisabled,
     message: (hasFailedItem ? failure?.message : pickError) ?? error,
     async addItems() {
       const attachments = await pickAttachments(maxCount - items.length);
       if (attachments.length > 0) {
-        onChange([...items, ...attachments]);
+        onChange([...itemsRef.current, ...attachments]);
       }
     },
     removeItem: (removedItem: MediaItem) =>

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useId, useState} from 'react';
 import type {PickedFile} from '../services/device/types/media';
 import {
   createAttachment,
@@ -7,6 +7,7 @@ import {
 import {showErrorToast} from '../services/toast';
 import type {Attachment, MediaKind} from '../types/media';
 import {MEDIA_NOUNS} from '../utils/mediaRules';
+import type {AttachmentUpload} from './useAttachmentUpload';
 import {useMediaSources} from './useMediaSources';
 import {useDevice} from './useRuntime';
 import {useWorkspace} from './useWorkspace';
@@ -24,11 +25,14 @@ function describeRefusal({fileName}: PickedFile, error: unknown): string {
 }
 
 /** Picks files of `kinds` and keeps them on the phone. `pickError` names those that were refused. */
-export function useAttachmentPicker(kinds: MediaKind[]) {
+export function useAttachmentPicker(
+  kinds: MediaKind[],
+  upload: AttachmentUpload,
+) {
   const {userId, files} = useWorkspace();
   const {compression} = useDevice();
   const pickFiles = useMediaSources();
-  const [isPicking, setIsPicking] = useState(false);
+  const pickerId = useId();
   const [pickError, setPickError] = useState<string>();
   const title = `Add ${kinds.map(kind => MEDIA_NOUNS[kind]).join(' or ')}`;
 
@@ -52,7 +56,7 @@ export function useAttachmentPicker(kinds: MediaKind[]) {
   }
 
   async function pickAttachments(maxCount: number): Promise<Attachment[]> {
-    setIsPicking(true);
+    upload.setPickerId(pickerId);
     try {
       const pickedFiles = await pickFiles({title, kinds, maxCount});
       return await storeFiles(pickedFiles, maxCount);
@@ -60,9 +64,15 @@ export function useAttachmentPicker(kinds: MediaKind[]) {
       showErrorToast(error);
       return [];
     } finally {
-      setIsPicking(false);
+      upload.setPickerId(null);
     }
   }
 
-  return {title, pickAttachments, isPicking, pickError};
+  return {
+    title,
+    pickAttachments,
+    isPicking: upload.pickerId === pickerId,
+    isDisabled: upload.isPicking || upload.progress !== null,
+    pickError,
+  };
 }

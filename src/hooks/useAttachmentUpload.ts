@@ -31,6 +31,7 @@ export function useAttachmentUpload() {
   const {compression} = useDevice();
   const [progress, setProgress] = useState<UploadProgressState | null>(null);
   const [failure, setFailure] = useState<UploadFailure | null>(null);
+  const [pickerId, setPickerId] = useState<string | null>(null);
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
@@ -75,6 +76,10 @@ export function useAttachmentUpload() {
     return {
       progress,
       failure,
+      /** The picker whose files are still arriving. A submit meanwhile would omit them. */
+      pickerId,
+      setPickerId,
+      isPicking: pickerId !== null,
       uploadAll,
       cancelUpload: () => controllerRef.current?.abort(),
       /** Call it once the form is saved. A file that stays is pruned at the next start. */
@@ -83,7 +88,7 @@ export function useAttachmentUpload() {
           console.error,
         ),
     };
-  }, [workspace, compression, progress, failure]);
+  }, [workspace, compression, progress, failure, pickerId]);
 }
 
 export type AttachmentUpload = ReturnType<typeof useAttachmentUpload>;

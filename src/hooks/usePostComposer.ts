@@ -43,15 +43,15 @@ export function usePostComposer(params: NewPostParams, onPosted: () => void) {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const queryClient = useQueryClient();
   const mutationKey = buildQueryKey('sendPost', draft.id);
-  const sending = useMutation({
+  const submission = useMutation({
     mutationKey,
     mutationFn: sendDraft,
     onSuccess: finishPost,
   });
   const choice = usePostTarget(draft.target, target => {
     updateDraft({target});
-    if (sending.isError) {
-      sending.reset();
+    if (submission.isError) {
+      submission.reset();
     }
   });
 
@@ -137,7 +137,7 @@ export function usePostComposer(params: NewPostParams, onPosted: () => void) {
     // Unlike `isPending`, this also sees a tap that came before the last render.
     const isSending = queryClient.isMutating({mutationKey}) > 0;
     if (!isSending && (isValid || draft.sentBody)) {
-      sending.mutate(undefined, {onSuccess: post => post && onPosted()});
+      submission.mutate(undefined, {onSuccess: post => post && onPosted()});
     }
   }
 
@@ -150,8 +150,8 @@ export function usePostComposer(params: NewPostParams, onPosted: () => void) {
     errors: hasSubmitted
       ? errors
       : ({caption: errors.caption} as Partial<typeof errors>),
-    isSending: sending.isPending,
-    sendError: sending.error,
+    isSending: submission.isPending,
+    sendError: submission.error,
     submitPost,
   };
 }

@@ -55,5 +55,3 @@ export function usePostDraft({draftId = '', pointId}: NewPostParams) {
       void saveChanges(changes).catch(showErrorToast),
   };
 }
-
-export type PostDraftEditor = ReturnType<typeof usePostDraft>;

@@ -48,14 +48,15 @@ export function AttachmentFileList(options: AttachmentListOptions<MediaItem>) {
   return (
     <View style={styles.field}>
       {options.items.map(renderItem)}
-      {list.hasRoom && (
+      {list.canAddItems && (
         <Button
           label="Add file"
           accessibilityLabel={list.addLabel}
           icon="attach-file"
           variant="outline"
           shape="pill"
-          isDisabled={list.isBusy}
+          isBusy={list.isPicking}
+          isDisabled={list.isDisabled}
           onPress={list.addItems}
           style={styles.addButton}
         />

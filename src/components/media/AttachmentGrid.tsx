@@ -1,11 +1,11 @@
-import {View} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
 import {
   useAttachmentList,
   type AttachmentListOptions,
 } from '../../hooks/useAttachmentList';
 import type {VisualKind} from '../../services/device/types/media';
 import {BAR_MAX_FONT_SCALE, radius, spacing} from '../../styles/theme';
-import {createThemedStyles} from '../../styles/themeContext';
+import {createThemedStyles, useTheme} from '../../styles/themeContext';
 import type {MediaItem} from '../../types/media';
 import {AppText} from '../AppText';
 import {FieldError} from '../FieldFrame';
@@ -27,6 +27,7 @@ export function AttachmentGrid<Item extends MediaItem>({
   ...options
 }: AttachmentGridProps<Item>) {
   const styles = useStyles();
+  const {colors} = useTheme();
   const tileSize = useTileSize();
   const list = useAttachmentList(kinds, options);
   return (
@@ -42,16 +43,21 @@ export function AttachmentGrid<Item extends MediaItem>({
             onRemove={() => list.removeItem(item)}
           />
         )}>
-        {list.hasRoom && (
+        {list.canAddItems && (
           <PressableSurface
             aria-label={list.addLabel}
-            disabled={list.isBusy}
+            aria-busy={list.isPicking}
+            disabled={list.isDisabled}
             onPress={list.addItems}
             style={[styles.addTile, tileSize]}>
-            <Icon
-              name={kinds[0] === 'video' ? 'video-call' : 'add-a-photo'}
-              color="primary"
-            />
+            {list.isPicking ? (
+              <ActivityIndicator color={colors.primary} />
+            ) : (
+              <Icon
+                name={kinds[0] === 'video' ? 'video-call' : 'add-a-photo'}
+                color="primary"
+              />
+            )}
             <AppText
               variant="labelStrong"
               color="primary"

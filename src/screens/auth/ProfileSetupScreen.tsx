@@ -21,6 +21,7 @@ export function ProfileSetupScreen() {
       <Button
         label="Continue"
         isBusy={form.isSubmitting}
+        isDisabled={form.upload.isPicking}
         onPress={form.submitForm}
       />
       <Button label="Sign out" variant="text" onPress={signOut.mutate} />

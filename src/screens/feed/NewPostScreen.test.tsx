@@ -76,6 +76,44 @@ test('a post without media or a target is not sent', async () => {
   expect(backend.switches.countRequests('POST /posts')).toBe(0);
 });
 
+/** Opens a post with one photo, and picks a second that the library is still exporting. */
+async function startSlowPick() {
+  const {owner, openApp} = await createPostTeam();
+  const {device} = await openApp(owner, true);
+  await pressButton('New post');
+  await addPhotos(device);
+  let resolvePick;
+  device.pickers.pickMedia.mockReturnValueOnce(
+    new Promise(resolve => (resolvePick = resolve)),
+  );
+  await pressButton('Add photo or video');
+  await pressButton('Choose from library');
+  const file = device.files.createPickedFile({fileName: 'late.jpg'});
+  return {owner, finishPick: () => act(async () => resolvePick([file]))};
+}
+
+test('Post waits for a picked photo that is still arriving', async () => {
+  const {owner, finishPick} = await startSlowPick();
+  expect(screen.getByRole('button', {name: 'Post'})).toBeDisabled();
+
+  await finishPick();
+
+  await screen.findByRole('button', {name: 'Photo 2 of 2'});
+  expect((await submitPost(owner))[0].media).toHaveLength(2);
+});
+
+test('a photo that is removed while another arrives stays removed', async () => {
+  const {owner, finishPick} = await startSlowPick();
+  await pressButton('Remove photo 1');
+
+  await finishPick();
+
+  await screen.findByRole('button', {name: 'Photo 1 of 1'});
+  expect(await submitPost(owner)).toMatchObject([
+    {media: [{fileName: 'late.jpg'}]},
+  ]);
+});
+
 test('a double tap on Post sends one post', async () => {
   const {owner, openApp} = await createPostTeam();
   const {device, workspace} = await openApp(owner, true);

@@ -60,7 +60,7 @@ export function NewPostScreen({route, navigation}: AppScreenProps<'NewPost'>) {
             label="Post"
             shape="pill"
             isBusy={isSending}
-            isDisabled={choice.isLocating}
+            isDisabled={choice.isLocating || composer.upload.isPicking}
             onPress={composer.submitPost}
           />
         }

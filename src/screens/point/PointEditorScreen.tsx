@@ -3,7 +3,6 @@ import {EmptyState} from '../../components/EmptyState';
 import {ScrollScreen} from '../../components/Screen';
 import {usePoint} from '../../hooks/usePoints';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import type {Point} from '../../types/api';
 import type {EditBase} from '../../types/draft';
 import type {AppScreenProps} from '../../types/navigation';
 import type {PointFormValues} from '../../utils/pointForm';
@@ -15,7 +14,7 @@ interface FormStart {
 }
 
 function createFormStart(
-  {id, kind, version, name, fields}: Point,
+  {id, kind, version, name, fields}: EditBase,
   values?: PointFormValues,
 ): FormStart {
   return {base: {id, kind, version, name, fields}, values};

@@ -23,12 +23,10 @@ export function AvatarField({
   onChange,
 }: AvatarFieldProps) {
   const {id} = useAccount();
-  const {pickAttachments, isPicking, pickError} = useAttachmentPicker([
-    'image',
-  ]);
+  const {pickAttachments, isPicking, isDisabled, pickError} =
+    useAttachmentPicker(['image'], upload);
   const attachment = avatar && isAttachment(avatar) ? avatar : undefined;
   const avatarMediaId = typeof avatar === 'string' ? avatar : null;
-  const isBusy = isPicking || upload.progress !== null;
   const {failure} = upload;
   const message =
     failure && failure.path === attachment?.path ? failure.message : pickError;
@@ -53,7 +51,8 @@ export function AvatarField({
           icon="photo-camera"
           variant="outline"
           shape="pill"
-          isDisabled={isBusy}
+          isBusy={isPicking}
+          isDisabled={isDisabled}
           onPress={pickPhoto}
         />
         {avatar && (
@@ -62,7 +61,7 @@ export function AvatarField({
             accessibilityLabel="Remove photo"
             variant="text"
             shape="pill"
-            isDisabled={isBusy}
+            isDisabled={isDisabled}
             onPress={() => onChange(null)}
           />
         )}

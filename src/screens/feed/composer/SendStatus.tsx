@@ -10,7 +10,7 @@ import {spacing} from '../../../styles/theme';
 const LOST_POINT_MESSAGE =
   "You can't post on that point any more. Choose another place below.";
 
-function findProblem({draft, choice, errors, sendError}: PostComposer) {
+function findErrorMessage({draft, choice, errors, sendError}: PostComposer) {
   if (draft.sentBody) {
     return undefined;
   }
@@ -28,13 +28,13 @@ function findProblem({draft, choice, errors, sendError}: PostComposer) {
 function StatusBanner({composer}: {composer: PostComposer}) {
   const {upload, sendError, submitPost} = composer;
   const isOnline = useIsOnline();
-  const problem = findProblem(composer);
+  const errorMessage = findErrorMessage(composer);
   const isBlockedOffline = hasErrorCode(sendError, 'offline');
   if (upload.progress) {
     return <UploadProgress upload={upload} />;
   }
-  if (problem) {
-    return <Banner icon="error-outline" tone="error" message={problem} />;
+  if (errorMessage) {
+    return <Banner icon="error-outline" tone="error" message={errorMessage} />;
   }
   if (!isOnline) {
     const detail = isBlockedOffline

@@ -6,6 +6,7 @@ import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {usePointEditor} from '../../../hooks/usePointEditor';
 import {usePoint} from '../../../hooks/usePoints';
+import {useWorkspace} from '../../../hooks/useWorkspace';
 import {showToast} from '../../../services/toast';
 import type {Point} from '../../../types/api';
 import type {EditBase} from '../../../types/draft';
@@ -25,10 +26,11 @@ interface PointFormProps {
   base: EditBase;
   draftValues?: PointFormValues;
   /** Replaces this form with one that starts from `point`. */
-  onRestart(point: Point, values?: PointFormValues): void;
+  onRestart(point: EditBase, values?: PointFormValues): void;
 }
 
 export function PointForm({base, draftValues, onRestart}: PointFormProps) {
+  const {drafts} = useWorkspace();
   const point = usePoint(base.id);
   const {decimalSeparator} = useFormatters();
   const [mode, setMode] = useState<'form' | 'order' | 'target'>('form');
@@ -48,11 +50,16 @@ export function PointForm({base, draftValues, onRestart}: PointFormProps) {
     onDiscard: editor.discardDraft,
   });
 
+  /** Adds the edits to the draft of `target`, if it has one. */
   function moveEditsTo(target: Point): void {
     const editedFields = listEditedFields(editor.baseValues, values);
-    const targetValues = createFormValues(target, decimalSeparator);
+    const draft = drafts.store.getState()[target.id];
+    const start =
+      draft?.kind === 'edit'
+        ? draft
+        : {base: target, values: createFormValues(target, decimalSeparator)};
     editor.discardDraft();
-    onRestart(target, copyFieldInputs(editedFields, values, targetValues));
+    onRestart(start.base, copyFieldInputs(editedFields, values, start.values));
   }
 
   if (mode === 'order') {
@@ -83,13 +90,14 @@ export function PointForm({base, draftValues, onRestart}: PointFormProps) {
             label="Save"
             shape="pill"
             isBusy={editor.isSaving}
+            isDisabled={editor.upload.isPicking}
             onPress={editor.submitForm}
           />
         }
       />
       <SaveStatus
         editor={editor}
-        isPointMissing={!point}
+        role={point?.role}
         isDraftRestored={draftValues !== undefined}
         onChooseTarget={() => setMode('target')}
       />

@@ -6,17 +6,20 @@ import type {PointEditor} from '../../../hooks/usePointEditor';
 import {useIsOnline} from '../../../hooks/useRuntime';
 import {hasErrorCode} from '../../../services/api/apiError';
 import {spacing} from '../../../styles/theme';
+import type {CachedPoint} from '../../../types/point';
+import {canEditPoint} from '../../../utils/pointRules';
 
 interface SaveStatusProps {
   editor: PointEditor;
-  isPointMissing: boolean;
+  /** Undefined when the point is no longer visible. */
+  role?: CachedPoint['role'];
   isDraftRestored: boolean;
   onChooseTarget(): void;
 }
 
 function StatusBanner({
   editor: {saveError, errors, upload, submitForm},
-  isPointMissing,
+  role,
   isDraftRestored,
   onChooseTarget,
 }: SaveStatusProps) {
@@ -24,12 +27,16 @@ function StatusBanner({
   if (upload.progress) {
     return <UploadProgress upload={upload} />;
   }
-  if (isPointMissing || hasErrorCode(saveError, 'not_found')) {
+  const isPointMissing = !role || hasErrorCode(saveError, 'not_found');
+  if (isPointMissing || !canEditPoint(role)) {
+    const reason = isPointMissing
+      ? 'This point was deleted or is no longer shared with you.'
+      : "You don't have permission to edit this point any more.";
     return (
       <Banner
         icon="error-outline"
         tone="error"
-        message="This point was deleted or is no longer shared with you. Your text is kept."
+        message={`${reason} Your text is kept.`}
         action={{label: 'Move', onPress: onChooseTarget}}
       />
     );

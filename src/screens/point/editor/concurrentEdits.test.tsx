@@ -4,8 +4,10 @@ import {
   submitEditor,
 } from '../../../../dev/testing/pointScreens';
 import {enterText, pressButton} from '../../../../dev/testing/renderApp';
-import {createSpot} from '../../../../dev/testing/seeding';
+import {buildField, createSpot} from '../../../../dev/testing/seeding';
 import {deletePoint, fetchPoint} from '../../../services/api/points';
+import {changeShareRole} from '../../../services/api/shares';
+import {createFormValues} from '../../../utils/pointForm';
 
 async function openConflict() {
   const context = await openAreaEditor();
@@ -52,7 +54,9 @@ test('a sync does not replace the open form', async () => {
 
 async function saveDeletedPoint() {
   const context = await openAreaEditor();
-  const spot = await createSpot(context.owner);
+  const spot = await createSpot(context.owner, {
+    fields: [buildField('Valve', 'text', 'Open')],
+  });
   await enterText('Crop', 'Oats');
   await deletePoint(context.owner.api, context.area.id);
   await pressButton('Save');
@@ -86,5 +90,38 @@ test('the changes to a deleted point move to another point', async () => {
 
   await screen.findByText('Saved');
   const {fields} = await fetchPoint(owner.api, spot.id);
-  expect(fields).toMatchObject([{label: 'Crop', value: 'Oats'}]);
+  expect(fields).toMatchObject([
+    {label: 'Valve'},
+    {label: 'Crop', value: 'Oats'},
+  ]);
+});
+
+test('moved changes join the draft that the other point already has', async () => {
+  const {runtime, user, spot} = await saveDeletedPoint();
+  const {drafts} = await runtime.getWorkspace(user.id);
+  const fieldId = spot.fields[0].id;
+  await drafts.saveDraft({
+    kind: 'edit',
+    id: spot.id,
+    updatedAt: Date.now(),
+    base: spot,
+    values: {...createFormValues(spot, '.'), inputs: {[fieldId]: 'Leaking'}},
+    editedFieldIds: [fieldId],
+  });
+
+  await pressButton('Move');
+  await pressButton(/Water trough/);
+
+  expect(await screen.findByDisplayValue('Leaking')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Oats')).toBeOnTheScreen();
+});
+
+test('an editor who becomes a viewer is offered another point', async () => {
+  const {owner, user} = await openAreaEditor();
+  await enterText('Crop', 'Oats');
+
+  await changeShareRole(owner.api, user.shareId, 'viewer');
+
+  await screen.findByText(/permission to edit this point any more/);
+  expect(screen.getByRole('button', {name: 'Move'})).toBeOnTheScreen();
 });
