@@ -3,7 +3,13 @@ import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {settings} from './dev/scripts/environment';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first: a full browser builds a window for every context. */
+const CHROMIUM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
   const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
@@ -27,7 +33,8 @@ export default defineConfig({
   expect: {timeout: 20_000},
   use: {
     actionTimeout: 20_000,
-    launchOptions: {executablePath: findChromium()},
+    // Without a GPU, software compositing is cheaper than an emulated one.
+    launchOptions: {executablePath: findChromium(), args: ['--disable-gpu']},
     viewport: {width: 390, height: 844},
     locale: 'en-GB',
     timezoneId: 'Europe/London',
