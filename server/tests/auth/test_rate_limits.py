@@ -46,8 +46,8 @@ def test_wrong_passwords_do_not_lock_out_another_address(client, user):
     assert log_in(other_client, user, PASSWORD).status_code == 200
 
 
-def test_registrations_are_limited(client, user):
-    body = {"email": user.email, "password": PASSWORD}
+def test_registrations_are_limited(client):
+    body = {"email": create_user(client).email, "password": PASSWORD}
 
     statuses = [client.post("/auth/register", json=body).status_code for _ in range(100)]
 
