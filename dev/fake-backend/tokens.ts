@@ -12,6 +12,7 @@ export interface TokenFamily {
 }
 
 export interface RefreshTokenRecord {
+  userId: string;
   familyId: string;
   isUsed: boolean;
   isSuperseded: boolean;
@@ -25,11 +26,15 @@ function encodeSegment(claims: object): string {
   return Buffer.from(JSON.stringify(claims)).toString('base64url');
 }
 
-function issueTokens(state: State, familyId: string): Tokens {
+function issueTokens(
+  state: State,
+  {id: familyId, userId}: TokenFamily,
+): Tokens {
   const exp = Math.floor(Date.now() / 1000) + state.accessTokenLifetimeSec;
   const claims = {sid: familyId, jti: randomUUID(), exp};
   const refreshToken = randomUUID();
   state.refreshTokens.set(refreshToken, {
+    userId,
     familyId,
     isUsed: false,
     isSuperseded: false,
@@ -43,12 +48,15 @@ function issueTokens(state: State, familyId: string): Tokens {
 export function startTokenFamily(state: State, userId: string): Tokens {
   const id = randomUUID();
   state.tokenFamilies.set(id, {id, userId});
-  return issueTokens(state, id);
+  return issueTokens(state, {id, userId});
 }
 
 /** A token may be retried until one of its successors is used. Later reuse revokes the family. */
 export function rotateRefreshToken(state: State, token: string): Tokens {
   const record = state.refreshTokens.get(token);
+  if (record && !state.users.has(record.userId)) {
+    throw new HttpError(401, 'account_deleted', 'The account is deleted.');
+  }
   if (record?.isSuperseded) {
     revokeTokenFamily(state, record.familyId);
   }
@@ -62,7 +70,7 @@ export function rotateRefreshToken(state: State, token: string): Tokens {
         other.familyId === record.familyId && other !== record;
     }
   }
-  return issueTokens(state, record.familyId);
+  return issueTokens(state, {id: record.familyId, userId: record.userId});
 }
 
 export function revokeTokenFamily(state: State, familyId: string): void {

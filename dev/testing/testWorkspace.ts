@@ -22,7 +22,7 @@ export async function storeSession(
 async function launchRuntime(device: TestDevice, userId: string) {
   const runtime = getRuntime(device);
   defineLocationTask(runtime);
-  await runtime.sessions.restoreSession();
+  await runtime.restoreSession();
   return {
     device,
     runtime,

@@ -3,7 +3,6 @@ import {ApiError} from '../services/api/apiError';
 import {logOutOtherDevices} from '../services/api/auth';
 import {deleteAccount, fetchAccountStats} from '../services/api/users';
 import {requestSsoProof} from '../services/session/singleSignOn';
-import {showToast} from '../services/toast';
 import {buildQueryKey} from './queryKeys';
 import {useAccount} from './useAccount';
 import {useRuntime} from './useRuntime';
@@ -34,7 +33,7 @@ function convertDeletionError(error: unknown): unknown {
 /** Re-authenticates, by password or else by single sign-on, then deletes the account and its local data. */
 export function useDeleteAccount() {
   const runtime = useRuntime();
-  const {api, userId, tileSettingsStore} = useWorkspace();
+  const {api, userId} = useWorkspace();
   const {hasPassword} = useAccount();
   return useMutation({
     mutationFn: async (values: {password: string; keepPosts: boolean}) => {
@@ -48,10 +47,7 @@ export function useDeleteAccount() {
       await deleteAccount(api, body).catch(error => {
         throw convertDeletionError(error);
       });
-      // Unlike the rest of the local data, the layers would outlive the sign-out.
-      tileSettingsStore.setState({layers: []});
-      await runtime.eraseDeletedAccount(userId);
-      showToast('Your account was deleted');
+      await runtime.endSession(userId, 'accountDeleted');
     },
   });
 }

@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import {ignoreNotFound} from '../services/api/apiError';
 import {
   answerFriendRequest,
   deleteFriendship,
@@ -12,7 +13,7 @@ import {describeFriendRemoval} from '../utils/people/friendRemoval';
 import {groupFriendships} from '../utils/people/friendships';
 import {buildQueryKey} from './queryKeys';
 import {useDialogs} from './useDialogs';
-import {ignoreNotFound, usePeopleAction} from './usePeopleMutation';
+import {usePeopleAction} from './usePeopleMutation';
 import {useWorkspace} from './useWorkspace';
 
 export function useFriendships() {

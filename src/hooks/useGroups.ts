@@ -1,6 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {randomUUID} from 'expo-crypto';
 import {useRef} from 'react';
+import {ignoreNotFound} from '../services/api/apiError';
 import {
   addMember,
   createGroup,
@@ -11,11 +12,7 @@ import {
 } from '../services/api/groups';
 import type {Schemas} from '../types/api';
 import {buildQueryKey} from './queryKeys';
-import {
-  ignoreNotFound,
-  usePeopleAction,
-  usePeopleMutation,
-} from './usePeopleMutation';
+import {usePeopleAction, usePeopleMutation} from './usePeopleMutation';
 import {useWorkspace} from './useWorkspace';
 
 /** Returns the groups that the user owns or belongs to. */

@@ -1,5 +1,4 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
-import {hasErrorCode} from '../services/api/apiError';
 import type {ApiClient} from '../services/api/client';
 import {showErrorToast} from '../services/toast';
 import {buildQueryKey} from './queryKeys';
@@ -11,13 +10,6 @@ type SendRequest<Variables, Result> = (
   api: ApiClient,
   variables: Variables,
 ) => Promise<Result>;
-
-/** Treats a resource that is already gone as deleted, so that a retry succeeds. */
-export function ignoreNotFound(error: unknown): void {
-  if (!hasErrorCode(error, 'not_found')) {
-    throw error;
-  }
-}
 
 /** A change to friends, groups or shares can alter the other two and the visible points. */
 export function useRefetchPeople(): () => Promise<void> {

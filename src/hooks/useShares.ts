@@ -1,5 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {randomUUID} from 'expo-crypto';
+import {ignoreNotFound} from '../services/api/apiError';
 import {
   changeShareRole,
   createShare,
@@ -8,11 +9,7 @@ import {
 } from '../services/api/shares';
 import type {Grantee, Share, ShareCreate, ShareRole} from '../types/people';
 import {buildQueryKey} from './queryKeys';
-import {
-  ignoreNotFound,
-  usePeopleAction,
-  usePeopleMutation,
-} from './usePeopleMutation';
+import {usePeopleAction, usePeopleMutation} from './usePeopleMutation';
 import {useWorkspace} from './useWorkspace';
 
 /** Returns the shares of the user's own points. */

@@ -37,7 +37,7 @@ export function useStartup(runtime: Runtime): boolean {
 
   useEffect(() => {
     Promise.all([
-      runtime.sessions.restoreSession(),
+      runtime.restoreSession(),
       runtime.preferencesStore.hydration,
     ]).then(() => setIsRestored(true));
   }, [runtime]);

@@ -6,7 +6,7 @@ import {SignedInRoot} from './SignedInRoot';
 import {ThemedNavigationContainer} from './ThemedNavigationContainer';
 
 export function RootNavigator() {
-  const {sessions} = useRuntime();
+  const runtime = useRuntime();
   const state = useSessionState();
   switch (state.status) {
     case 'loading':
@@ -16,7 +16,7 @@ export function RootNavigator() {
         <FailureScreen
           title="Couldn't open your account"
           message="Your phone didn't release your saved sign-in. Unlock it and try again."
-          onRetry={() => sessions.restoreSession()}
+          onRetry={() => runtime.restoreSession()}
         />
       );
     case 'signedOut':

@@ -4,13 +4,16 @@ import {logOut} from './api/auth';
 import {createPublicClient, type ApiClient} from './api/client';
 import type {DeviceServices} from './device/types';
 import {createAuthorizer} from './session/authorizer';
-import {SessionManager} from './session/sessionManager';
 import {
-  eraseUserData,
-  openWorkspace,
-  purgeCachedData,
-  type Workspace,
-} from './workspace';
+  deletePendingCleanup,
+  listPendingCleanups,
+  runCleanup,
+  savePendingCleanup,
+  type SessionEndReason,
+} from './session/cleanup';
+import {SessionManager} from './session/sessionManager';
+import {showToast} from './toast';
+import {openWorkspace, type Workspace} from './workspace';
 
 /** The process-wide state that the screens and the background task share. */
 export class Runtime {
@@ -41,20 +44,45 @@ export class Runtime {
     return workspace;
   }
 
+  /** Reads the stored session, and resumes the cleanups that an earlier process left incomplete. */
+  async restoreSession(): Promise<void> {
+    await this.sessions.restoreSession();
+    if (this.sessions.store.getState().status !== 'unreadable') {
+      await this.resumeCleanups().catch(console.error);
+    }
+  }
+
   /** Ends the session and erases the user's data. Works offline. */
   async signOut(): Promise<void> {
     const session = this.sessions.getSession();
     if (!session) {
       return;
     }
+    await this.endSession(session.account.id, 'signedOut');
     // Offline, the discarded refresh token expires on the server by itself.
     logOut(this.publicApi, session.refreshToken).catch(() => undefined);
-    await this.closeWorkspace(session.account.id, {isExpired: false});
   }
 
-  /** Erases the user's data, even if the deletion's token revocation has already ended the session. */
-  eraseDeletedAccount(userId: string): Promise<void> {
-    return this.closeWorkspace(userId, {isExpired: false});
+  /**
+   * Resolves when the session of `userId` has ended. The cleanup continues
+   * afterwards, because it may wait for the very request that was rejected.
+   */
+  async endSession(userId: string, reason: SessionEndReason): Promise<void> {
+    if (!this.isSignedIn(userId)) {
+      return;
+    }
+    const workspace = await this.getWorkspace(userId);
+    // A full disk must not prevent a sign-out.
+    await savePendingCleanup(userId, reason).catch(console.error);
+    await this.sessions.endSession({isExpired: reason === 'expired'});
+    this.closeWorkspace(workspace, reason);
+    if (reason === 'accountDeleted') {
+      showToast('Your account was deleted');
+    }
+  }
+
+  private isSignedIn(userId: string): boolean {
+    return this.sessions.getSession()?.account.id === userId;
   }
 
   private async createWorkspace(userId: string): Promise<Workspace> {
@@ -64,26 +92,24 @@ export class Runtime {
       userId,
       sessions,
       publicApi,
-      onRejected: () => this.closeWorkspace(userId, {isExpired: true}),
+      onRejected: reason => this.endSession(userId, reason),
     });
     return openWorkspace({userId, device, networkStore, publicApi, authorize});
   }
 
-  /**
-   * Resolves when the session has ended. The cleanup continues afterwards,
-   * because it may wait for the very request that found the session expired.
-   */
-  private async closeWorkspace(
-    userId: string,
-    {isExpired}: {isExpired: boolean},
-  ): Promise<void> {
-    const workspace = await this.getWorkspace(userId);
-    await this.sessions.endSession({isExpired});
-    this.workspaces.delete(userId);
-    const cleanup = isExpired
-      ? purgeCachedData(workspace)
-      : eraseUserData(workspace);
-    this.pendingCleanup = cleanup.catch(error => console.error(error));
+  private closeWorkspace(workspace: Workspace, reason: SessionEndReason): void {
+    this.workspaces.delete(workspace.userId);
+    this.pendingCleanup = runCleanup(workspace, reason).catch(console.error);
+  }
+
+  private async resumeCleanups(): Promise<void> {
+    for (const {userId, reason} of await listPendingCleanups()) {
+      if (this.isSignedIn(userId)) {
+        await deletePendingCleanup(userId);
+      } else {
+        this.closeWorkspace(await this.getWorkspace(userId), reason);
+      }
+    }
   }
 }
 

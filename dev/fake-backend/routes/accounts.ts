@@ -25,21 +25,11 @@ function listOwnPoints(state: State, userId: string) {
 }
 
 function computeStats(state: State, userId: string): Schemas['AccountStats'] {
-  const points = listOwnPoints(state, userId);
-  const areas = points.filter(point => point.kind === 'area');
-  const friendships = listFriendships(state, userId);
   const granteeIds = listShares(state, userId).flatMap(share =>
     getGranteeIds(state, share),
   );
   return {
-    areaCount: areas.length,
-    spotCount: points.length - areas.length,
-    totalAreaM2: areas.reduce((sum, area) => sum + area.areaM2!, 0),
-    friendCount: friendships.filter(item => item.status === 'accepted').length,
-    incomingRequestCount: friendships.filter(
-      item => item.status === 'pending' && item.addresseeId === userId,
-    ).length,
-    groupCount: listVisibleGroups(state, userId).length,
+    pointCount: listOwnPoints(state, userId).length,
     sharedWithCount: new Set(granteeIds).size,
   };
 }
@@ -56,17 +46,6 @@ function checkReauthentication(
     }
   } else if (!password || password !== user.password) {
     throw createValidationError('password', 'This is not your password.');
-  }
-}
-
-function removeAuthoredRecords(
-  records: Map<string, {authorId: string | null}>,
-  userId: string,
-): void {
-  for (const [id, {authorId}] of records) {
-    if (authorId === userId) {
-      records.delete(id);
-    }
   }
 }
 
@@ -111,10 +90,6 @@ export function addAccountRoutes(app: Hono, state: State): void {
     }
     for (const group of listVisibleGroups(state, user.id)) {
       removeGroup(state, group);
-    }
-    if (!body.keepPosts) {
-      removeAuthoredRecords(state.posts, user.id);
-      removeAuthoredRecords(state.comments, user.id);
     }
     if (!body.keepPosts) {
       removeAuthoredContent(state, user.id);

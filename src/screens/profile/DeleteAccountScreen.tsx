@@ -28,7 +28,7 @@ function DeletionForm({stats}: {stats: Schemas['AccountStats']}) {
   const {confirmAction} = useDialogs();
   const {formatCount} = useFormatters();
   const {mutateAsync: deleteAccount} = useDeleteAccount();
-  const points = formatCount(stats.areaCount + stats.spotCount, 'point');
+  const points = formatCount(stats.pointCount, 'point');
   const accessLoss =
     stats.sharedWithCount > 0
       ? `${formatCount(stats.sharedWithCount, 'person loses', 'people lose')} access to your points`

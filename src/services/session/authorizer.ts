@@ -3,6 +3,7 @@ import type {Session} from '../../store/sessionStore';
 import {ApiError, hasErrorCode} from '../api/apiError';
 import {refreshTokens} from '../api/auth';
 import type {ApiClient, Authorizer} from '../api/client';
+import type {SessionEndReason} from './cleanup';
 import type {SessionManager} from './sessionManager';
 
 const EXPIRY_MARGIN_MS = 30_000;
@@ -17,7 +18,7 @@ interface AuthorizerOptions {
   sessions: SessionManager;
   publicApi: ApiClient;
   /** Called when the server rejects the current session's tokens. */
-  onRejected(): Promise<void>;
+  onRejected(reason: SessionEndReason): Promise<void>;
 }
 
 /**
@@ -52,8 +53,10 @@ export function createAuthorizer({
     try {
       return await request;
     } catch (error) {
-      if (hasErrorCode(error, 'token_invalid') && isCurrent(session)) {
-        await onRejected();
+      if (hasErrorCode(error, 'account_deleted')) {
+        await onRejected('accountDeleted');
+      } else if (hasErrorCode(error, 'token_invalid') && isCurrent(session)) {
+        await onRejected('expired');
       }
       throw error;
     }

@@ -6,12 +6,9 @@ from hedgerow.sso.schemas import SsoProof
 
 
 class AccountStats(Schema):
-    area_count: int
-    spot_count: int
-    total_area_m2: float
-    friend_count: int
-    incoming_request_count: int
-    group_count: int = Field(description="Groups that the user owns or belongs to.")
+    """What deleting the account affects."""
+
+    point_count: int
     shared_with_count: int = Field(description="People who can see any of the user's points.")
 
 

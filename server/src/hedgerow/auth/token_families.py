@@ -17,7 +17,7 @@ from hedgerow.auth.tokens import (
     hash_token,
 )
 from hedgerow.core.database import commit_transaction
-from hedgerow.core.errors import TokenInvalidError
+from hedgerow.core.errors import AccountDeletedError, TokenInvalidError
 from hedgerow.core.orm import get_current_time
 from hedgerow.core.settings import Settings
 from hedgerow.events.publisher import publish_broadcast
@@ -47,6 +47,8 @@ def rotate_tokens(session: Session, settings: Settings, refresh_token: str) -> T
     claims = decode_token(settings, TokenKind.REFRESH, refresh_token)
     family = session.get(TokenFamilyRecord, claims.family_id, with_for_update=True)
     if family is None:
+        if session.get(UserRecord, claims.user_id) is None:
+            raise AccountDeletedError(f"User {claims.user_id} is deleted.")
         raise TokenInvalidError("The refresh token is revoked.")
 
     token = session.get(RefreshTokenRecord, hash_token(refresh_token))

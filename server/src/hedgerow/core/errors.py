@@ -10,6 +10,7 @@ class ErrorCode(StrEnum):
     VALIDATION_FAILED = "validation_failed"
     INVALID_CREDENTIALS = "invalid_credentials"
     TOKEN_INVALID = "token_invalid"
+    ACCOUNT_DELETED = "account_deleted"
     EMAIL_TAKEN = "email_taken"
     FORBIDDEN = "forbidden"
     NOT_FOUND = "not_found"
@@ -71,6 +72,12 @@ class TokenInvalidError(ApiError):
 
     def __init__(self, message: str) -> None:
         super().__init__(message, headers={"WWW-Authenticate": "Bearer"})
+
+
+class AccountDeletedError(TokenInvalidError):
+    """Tells a phone to erase the tracks and drafts that it keeps for a mere revocation."""
+
+    code = ErrorCode.ACCOUNT_DELETED
 
 
 class ForbiddenError(ApiError):
