@@ -8,7 +8,7 @@ import {useOwners, usePoint} from '../../hooks/usePoints';
 import {selectPointId} from '../../store/mapStore';
 import type {MapColor} from '../../styles/mapColors';
 import type {CachedPoint} from '../../types/point';
-import {includePoint} from '../../utils/map/scene';
+import {includeSelection} from '../../utils/map/scene';
 import type {SceneContext} from './useScene';
 
 /** Each overlay is memoised and gets stable props, so a selection re-renders only its own. */
@@ -20,7 +20,7 @@ export const PointOverlays = memo(function PointOverlays({
   const selectedPoint = usePoint(useMapState(selectPointId));
   const colorsByOwner = new Map(useOwners().map(({id, color}) => [id, color]));
   const {polygons, spots, labels, clusters} = selectedPoint
-    ? includePoint(scene, selectedPoint, source, viewport)
+    ? includeSelection(scene, selectedPoint, source, viewport)
     : scene;
 
   function getColor({id, ownerId}: CachedPoint): MapColor {

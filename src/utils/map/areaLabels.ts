@@ -1,8 +1,10 @@
 import type {LatLng} from '../../types/geometry';
 import type {CachedPoint} from '../../types/point';
 import type {AreaPart} from './areaParts';
+import {getProjectedSize} from './bounds';
 import {
   getWorldSize,
+  offsetLatLng,
   projectLatLng,
   unprojectPoint,
   type WorldPoint,
@@ -45,14 +47,9 @@ function avoidSpots(
     : position;
 }
 
-/** Returns the label of `area` when its name fits inside `part` at `zoom`. */
-export function fitAreaLabel(
-  area: CachedPoint,
-  part: AreaPart,
-  spots: WorldPoint[],
-  zoom: number,
-): AreaLabel | null {
-  const characters = Array.from(area.name);
+/** Returns `name` as it is drawn, with its estimated width in screen points. */
+function measureName(name: string) {
+  const characters = Array.from(name);
   if (characters.length > MAX_LABEL_LENGTH) {
     characters.splice(MAX_LABEL_LENGTH - 1, Infinity, '…');
   }
@@ -64,6 +61,40 @@ export function fitAreaLabel(
         : WIDE_CHARACTER_WIDTH),
     0,
   );
+  return {text: characters.join(''), textWidth};
+}
+
+/** Returns the label of `area` whether or not it fits: above a `part` that it would hide. */
+export function buildSelectionLabel(
+  area: CachedPoint,
+  part: AreaPart,
+  spots: WorldPoint[],
+  zoom: number,
+): AreaLabel {
+  const {text, textWidth} = measureName(area.name);
+  const {position} = part.getLabelAnchor();
+  const [, , , north] = part.bounds;
+  const height = getProjectedSize(part.bounds).height * getWorldSize(zoom);
+  const offset = {right: 0, down: -LABEL_HEIGHT};
+  return {
+    pointId: area.id,
+    text,
+    position:
+      height < 3 * LABEL_HEIGHT
+        ? offsetLatLng({...position, lat: north}, offset, zoom)
+        : avoidSpots(position, textWidth, spots, zoom),
+    width: textWidth + LABEL_PADDING,
+  };
+}
+
+/** Returns the label of `area` when its name fits inside `part` at `zoom`. */
+export function fitAreaLabel(
+  area: CachedPoint,
+  part: AreaPart,
+  spots: WorldPoint[],
+  zoom: number,
+): AreaLabel | null {
+  const {text, textWidth} = measureName(area.name);
   const requiredSize =
     Math.max(textWidth, 2 * LABEL_HEIGHT) / getWorldSize(zoom);
   // The extent rules out most parts before the costly anchor is computed.
@@ -74,7 +105,7 @@ export function fitAreaLabel(
   return clearance * WIDTH_PER_CLEARANCE >= requiredSize
     ? {
         pointId: area.id,
-        text: characters.join(''),
+        text,
         position: avoidSpots(position, textWidth, spots, zoom),
         width: textWidth + LABEL_PADDING,
       }

@@ -8,7 +8,7 @@ import {getViewport} from './camera';
 import {resolveTap} from './hitTest';
 import {getScreenDistance, offsetLatLng} from './mercator';
 import {PointIndex} from './pointIndex';
-import {buildScene, includePoint, OVERLAY_BUDGET} from './scene';
+import {buildScene, includeSelection, OVERLAY_BUDGET} from './scene';
 
 const PHONE = {width: 390, height: 780, insets: {top: 0, bottom: 0}};
 const TABLET = {...PHONE, width: 1024, height: 1366};
@@ -59,7 +59,7 @@ describe('with 10,000 points', () => {
     const viewport = viewAt(10);
     const scene = buildScene(source, viewport);
 
-    const extended = includePoint(scene, points[1], source, viewport);
+    const extended = includeSelection(scene, points[1], source, viewport);
 
     expect(extended.polygons.at(-1).point).toBe(points[1]);
     expect(countOverlays(extended)).toBeLessThanOrEqual(OVERLAY_BUDGET);
@@ -123,6 +123,18 @@ test('a name appears only when it fits, shortened when long', () => {
   expect(buildScene(source, viewAt(17)).labels).toMatchObject([
     {text: 'Long Meadow by the ol…'},
   ]);
+});
+
+test('a selected area that is too small for its name is named above it', () => {
+  const area = buildArea('field', [buildRing(CENTER, 0.001)]);
+  const source = createSource([area]);
+  const viewport = viewAt(13);
+  const scene = buildScene(source, viewport);
+
+  const [label] = includeSelection(scene, area, source, viewport).labels;
+
+  expect(label.pointId).toBe('field');
+  expect(label.position.lat).toBeGreaterThan(GRID_ORIGIN.lat + 0.001);
 });
 
 test('of two names at one position, only one is drawn', () => {

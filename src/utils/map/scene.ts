@@ -1,6 +1,7 @@
 import type {Bounds, LatLng, Rings, Viewport} from '../../types/geometry';
 import type {CachedPoint} from '../../types/point';
 import {
+  buildSelectionLabel,
   fitAreaLabel,
   omitOverlappingLabels,
   type AreaLabel,
@@ -183,7 +184,7 @@ export function buildScene(source: SceneSource, viewport: Viewport): Scene {
 }
 
 /** Adds `point` to `scene` when a cluster has absorbed it. */
-export function includePoint(
+function includePoint(
   scene: Scene,
   point: CachedPoint,
   source: SceneSource,
@@ -202,4 +203,37 @@ export function includePoint(
     polygons: [...scene.polygons, ...polygons],
     spots: [...scene.spots, ...spots],
   };
+}
+
+/** Adds the label of `point` when it has none. Other labels give way to it. */
+function includeLabel(
+  scene: Scene,
+  point: CachedPoint,
+  {bounds, zoom}: Viewport,
+): Scene {
+  const {polygons, spots, labels, clusters} = scene;
+  const [part] = toDrawable(point, bounds, 1).parts;
+  if (!part || labels.some(label => label.pointId === point.id)) {
+    return scene;
+  }
+  const spotPoints = spots.map(spot => projectLatLng(spot.position));
+  const label = buildSelectionLabel(point, part, spotPoints, zoom);
+  return {
+    ...scene,
+    labels: omitOverlappingLabels([label, ...labels], zoom).slice(
+      0,
+      OVERLAY_BUDGET - polygons.length - spots.length - clusters.length,
+    ),
+  };
+}
+
+/** Returns `scene` with the selected `point` drawn and, for an area, named. */
+export function includeSelection(
+  scene: Scene,
+  point: CachedPoint,
+  source: SceneSource,
+  viewport: Viewport,
+): Scene {
+  const extendedScene = includePoint(scene, point, source, viewport);
+  return includeLabel(extendedScene, point, viewport);
 }
