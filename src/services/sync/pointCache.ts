@@ -38,6 +38,8 @@ export class PointCache {
   }));
   private readonly enqueue = createSerialQueue();
   private readonly removalListeners = new Set<RemovalListener>();
+  /** A response that arrives after its point's removal must not restore it. */
+  private readonly removedPointIds = new Set<string>();
   private isPurged = false;
 
   constructor(
@@ -64,9 +66,12 @@ export class PointCache {
     return () => this.removalListeners.delete(listener);
   }
 
-  /** Stores the server's answer to a save or a read, unless a newer version is cached. */
+  /** Stores the server's answer to a save or a read, unless a sync has overtaken it. */
   storePoint({parentAreaId, role, ...point}: PointDetail): Promise<void> {
     return this.commitChange(async transaction => {
+      if (this.removedPointIds.has(point.id)) {
+        return {};
+      }
       const storedPoints = this.omitOutdated([toCachedPoint(point, role)]);
       await tables.upsertPoints(transaction, storedPoints);
       return {storedPoints};
@@ -190,7 +195,11 @@ export class PointCache {
     owners,
   }: CacheChange): void {
     const {index} = this;
-    storedPoints.forEach(point => index.setPoint(point));
+    for (const point of storedPoints) {
+      index.setPoint(point);
+      this.removedPointIds.delete(point.id);
+    }
+    removedIds.forEach(pointId => this.removedPointIds.add(pointId));
     const droppedIds = removedIds.filter(pointId => index.getPoint(pointId));
     droppedIds.forEach(pointId => index.deletePoint(pointId));
     const arePointsChanged = storedPoints.length + droppedIds.length > 0;

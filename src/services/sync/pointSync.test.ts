@@ -166,6 +166,16 @@ test('storePoint never replaces a newer version', async () => {
   expect(listNames(workspace)).toEqual(['Third', 'Trough']);
 });
 
+test('storePoint never restores a point that a sync has removed', async () => {
+  const {owner, area, workspace} = await openSyncedViewer();
+  await deletePoint(owner.api, area.id);
+  await workspace.pointSync.syncPoints();
+
+  await workspace.pointCache.storePoint(area);
+
+  expect(listNames(workspace)).toEqual(['Trough']);
+});
+
 test('a reset after a database restore replaces a newer version', async () => {
   const {backend, area, workspace} = await openSyncedViewer();
   await workspace.pointCache.storePoint({...area, version: 3, name: 'Lost'});
