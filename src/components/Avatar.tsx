@@ -2,6 +2,7 @@ import {StyleSheet, Text, View} from 'react-native';
 import type {FilePath} from '../services/device/types/files';
 import {avatarColors, overlayColors, radius} from '../styles/theme';
 import {getInitials, hashToIndex} from '../utils/text';
+import {Icon} from './Icon';
 import {LocalImage} from './media/LocalImage';
 import {MediaImage} from './media/MediaImage';
 
@@ -16,15 +17,24 @@ interface AvatarProps {
 export function Avatar({user, localPath, size = 40}: AvatarProps) {
   const backgroundColor =
     avatarColors[hashToIndex(user.id, avatarColors.length)];
+  const initials = getInitials(user.displayName ?? '');
   return (
     <View
       aria-hidden
       style={[styles.circle, {width: size, height: size, backgroundColor}]}>
-      <Text
-        allowFontScaling={false}
-        style={[styles.initials, {fontSize: size * 0.38}]}>
-        {getInitials(user.displayName ?? '')}
-      </Text>
+      {initials ? (
+        <Text
+          allowFontScaling={false}
+          style={[styles.initials, {fontSize: size * 0.38}]}>
+          {initials}
+        </Text>
+      ) : (
+        <Icon
+          name="person"
+          size={size * 0.6}
+          fixedColor={overlayColors.foreground}
+        />
+      )}
       {user.avatarMediaId && (
         <MediaImage mediaId={user.avatarMediaId} size="small" fallback={null} />
       )}
