@@ -1,10 +1,11 @@
 import {useFormik} from 'formik';
 import {useEffect, useMemo, useState} from 'react';
 import {ApiError} from '../services/api/apiError';
+import {redactEditDraft} from '../services/drafts';
 import {PointConflictError} from '../services/pointWrites';
 import {showErrorToast} from '../services/toast';
 import type {PointDetail} from '../types/api';
-import type {EditBase} from '../types/draft';
+import type {EditBase, EditDraft} from '../types/draft';
 import {
   areValuesEqual,
   diffPointContent,
@@ -24,6 +25,7 @@ import {mergePointContent, type MergeResult} from '../utils/pointMerge';
 import {useAttachmentUpload} from './useAttachmentUpload';
 import {useFormatters} from './useFormatters';
 import {useUpdatePoint} from './usePointMutations';
+import {useIsPointMissing} from './usePoints';
 import {useWorkspace} from './useWorkspace';
 
 export interface EditConflict extends MergeResult {
@@ -45,6 +47,7 @@ export function usePointEditor({
 }: PointEditorOptions) {
   const {drafts} = useWorkspace();
   const {decimalSeparator} = useFormatters();
+  const isPointMissing = useIsPointMissing(base.id);
   const update = useUpdatePoint(base.id);
   const upload = useAttachmentUpload();
   const [saveError, setSaveError] = useState<unknown>(null);
@@ -67,20 +70,19 @@ export function usePointEditor({
   const isDirty = !areValuesEqual(values, baseValues);
 
   useEffect(() => {
+    const draft: EditDraft = {
+      kind: 'edit',
+      id: base.id,
+      updatedAt: Date.now(),
+      base,
+      values,
+      editedFieldIds: listEditedFields(baseValues, values).map(({id}) => id),
+    };
     const write = isDirty
-      ? drafts.saveDraft({
-          kind: 'edit',
-          id: base.id,
-          updatedAt: Date.now(),
-          base,
-          values,
-          editedFieldIds: listEditedFields(baseValues, values).map(
-            ({id}) => id,
-          ),
-        })
+      ? drafts.saveDraft(isPointMissing ? redactEditDraft(draft) : draft)
       : drafts.deleteDraft(base.id);
     write.catch(showErrorToast);
-  }, [drafts, base, baseValues, values, isDirty]);
+  }, [drafts, base, baseValues, values, isDirty, isPointMissing]);
 
   function discardDraft(): void {
     drafts.deleteDraft(base.id).catch(showErrorToast);

@@ -1,6 +1,10 @@
 import {useMutation} from '@tanstack/react-query';
-import {deleteCachedPoint, savePointChanges} from '../services/pointWrites';
-import type {PointUpdate} from '../types/api';
+import {
+  deleteCachedPoint,
+  renamePoint,
+  savePointChanges,
+} from '../services/pointWrites';
+import type {Point, PointUpdate} from '../types/api';
 import {useWorkspace} from './useWorkspace';
 
 /** Rejects with PointConflictError when `version` is outdated. */
@@ -9,6 +13,13 @@ export function useUpdatePoint(pointId: string) {
   return useMutation({
     mutationFn: (changes: PointUpdate) =>
       savePointChanges(workspace, pointId, changes),
+  });
+}
+
+export function useRenamePoint(point: Point) {
+  const workspace = useWorkspace();
+  return useMutation({
+    mutationFn: (name: string) => renamePoint(workspace, point, name),
   });
 }
 

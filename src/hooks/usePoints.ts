@@ -19,6 +19,14 @@ export function usePoint(pointId: string | null): CachedPoint | undefined {
   );
 }
 
+/** True when the point is deleted or no longer shared; false while the cache loads. */
+export function useIsPointMissing(pointId: string): boolean {
+  return useStore(
+    useWorkspace().pointCache.store,
+    ({isLoaded, points}) => isLoaded && !points.index.getPoint(pointId),
+  );
+}
+
 /** Returns every cached point, hidden owners' too, in no particular order. */
 export function usePoints(): CachedPoint[] {
   const points = usePointIndex();

@@ -1,7 +1,10 @@
 import {createStore, type StoreApi} from 'zustand';
-import type {Draft} from '../types/draft';
+import type {Draft, EditDraft} from '../types/draft';
 import {moveInput} from '../utils/pointForm';
 import type {SqlDatabase} from './device/types/storage';
+
+/** No point has this version, so a save merges with the point instead of replacing its media. */
+const REDACTED_VERSION = 0;
 
 export interface DraftRepository {
   /** The drafts by id. It changes before the database does. */
@@ -38,26 +41,27 @@ export async function openDraftRepository(
   };
 }
 
-/** Removes all but the user's own input from the drafts of points that are no longer visible. */
+/** Removes all but the user's own input, for a point that is no longer visible. */
+export function redactEditDraft(draft: EditDraft): EditDraft {
+  const {base, values, editedFieldIds} = draft;
+  const fields = values.fields.filter(({id}) => editedFieldIds.includes(id));
+  const inputs = Object.fromEntries(
+    fields.map(({id}) => [id, moveInput(values.inputs[id])]),
+  );
+  return {
+    ...draft,
+    base: {...base, version: REDACTED_VERSION, fields: []},
+    values: {...values, fields, inputs},
+  };
+}
+
 export function redactEditDrafts(
   drafts: DraftRepository,
   pointIds: string[],
 ): void {
   for (const draft of Object.values(drafts.store.getState())) {
-    if (draft.kind !== 'edit' || !pointIds.includes(draft.id)) {
-      continue;
+    if (draft.kind === 'edit' && pointIds.includes(draft.id)) {
+      drafts.saveDraft(redactEditDraft(draft)).catch(console.error);
     }
-    const {base, values, editedFieldIds} = draft;
-    const fields = values.fields.filter(({id}) => editedFieldIds.includes(id));
-    const inputs = Object.fromEntries(
-      fields.map(({id}) => [id, moveInput(values.inputs[id])]),
-    );
-    drafts
-      .saveDraft({
-        ...draft,
-        base: {...base, fields: []},
-        values: {...values, fields, inputs},
-      })
-      .catch(console.error);
   }
 }

@@ -1,4 +1,4 @@
-import type {PointDetail, PointUpdate} from '../types/api';
+import type {Point, PointDetail, PointUpdate} from '../types/api';
 import {ApiError, hasErrorCode, ignoreNotFound} from './api/apiError';
 import {deletePoint, fetchPoint, updatePoint} from './api/points';
 import type {Workspace} from './workspace';
@@ -30,6 +30,27 @@ export async function savePointChanges(
       void pointSync.syncPoints();
     }
     throw error;
+  }
+}
+
+/** Renames `point` over any other edit. Rejects with PointConflictError only over another rename. */
+export async function renamePoint(
+  workspace: Workspace,
+  point: Point,
+  name: string,
+): Promise<void> {
+  try {
+    await savePointChanges(workspace, point.id, {version: point.version, name});
+  } catch (error) {
+    if (!(error instanceof PointConflictError)) {
+      throw error;
+    }
+    const {version, name: currentName} = error.currentPoint;
+    if (currentName === point.name) {
+      await savePointChanges(workspace, point.id, {version, name});
+    } else if (currentName !== name) {
+      throw error;
+    }
   }
 }
 

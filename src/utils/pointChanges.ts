@@ -12,6 +12,14 @@ export function indexFields(fields: PointField[]): Map<string, PointField> {
   return new Map(fields.map(field => [field.id, field]));
 }
 
+/** An absent field is a deleted one. The type of a field never changes. */
+export function areFieldsEqual(first?: PointField, second?: PointField) {
+  return (
+    first?.label === second?.label &&
+    areValuesEqual(first?.value, second?.value)
+  );
+}
+
 /** True when `edited` is not the surviving fields of `base` in order, followed by the new ones. */
 export function isOrderChanged(base: PointContent, edited: PointContent) {
   const baseIds = base.fields.map(field => field.id);
@@ -30,7 +38,7 @@ export function diffPointContent(
   const baseFields = indexFields(base.fields);
   const editedFields = indexFields(edited.fields);
   const fields = edited.fields.filter(
-    ({id, value}) => !areValuesEqual(value, baseFields.get(id)?.value),
+    field => !areFieldsEqual(field, baseFields.get(field.id)),
   );
   const deletedFieldIds = [...baseFields.keys()].filter(
     id => !editedFields.has(id),

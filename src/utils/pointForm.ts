@@ -171,6 +171,17 @@ export function addFormField(
   };
 }
 
+export function renameFormField(
+  values: PointFormValues,
+  fieldId: string,
+  label: string,
+): PointFormValues {
+  const fields = values.fields.map(field =>
+    field.id === fieldId ? {...field, label} : field,
+  );
+  return {...values, fields};
+}
+
 export function removeFormField(
   values: PointFormValues,
   fieldId: string,

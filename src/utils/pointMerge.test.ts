@@ -102,3 +102,29 @@ test('their rename survives when I kept the name', () => {
   );
   expect(merged.name).toBe('Top Field');
 });
+
+function renameFirstField(content, label) {
+  return {...content, fields: [{...content.fields[0], label}]};
+}
+
+test("one person's label and the other's value both survive", () => {
+  const base = createContent({crop: 'Wheat'});
+  const renamed = renameFirstField(base, 'Variety');
+  const edited = createContent({crop: 'Rye'});
+  const expected = {merged: renameFirstField(edited, 'Variety'), conflicts: []};
+
+  expect(mergePointContent(base, renamed, edited)).toEqual(expected);
+  expect(mergePointContent(base, edited, renamed)).toEqual(expected);
+});
+
+test('two new labels for one field are a conflict', () => {
+  const base = createContent({crop: 'Wheat'});
+
+  const {conflicts} = mergePointContent(
+    base,
+    renameFirstField(base, 'Variety'),
+    renameFirstField(base, 'Plant'),
+  );
+
+  expect(conflicts).toMatchObject([{mine: 'Variety', theirs: 'Plant'}]);
+});

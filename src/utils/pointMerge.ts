@@ -1,5 +1,6 @@
 import type {FieldType, PointField} from '../types/api';
 import {
+  areFieldsEqual,
   areValuesEqual,
   indexFields,
   isOrderChanged,
@@ -74,38 +75,71 @@ export function mergePointContent(
     }
   }
 
-  function mergeField(id: string): PointField | undefined {
-    const baseValue = baseFields.get(id)?.value;
-    const myField = myFields.get(id);
-    const theirField = theirFields.get(id);
-    if (areValuesEqual(myField?.value, baseValue)) {
-      return theirField;
+  /** Merges the point's name, or a label. `caption` names it in a conflict. */
+  function mergeText(
+    caption: string,
+    texts: {base: string; mine: string; theirs: string},
+  ): string {
+    const {base: baseText, ...sides} = texts;
+    if (sides.mine === baseText) {
+      return sides.theirs;
     }
-    const {label, type} = (myField ?? theirField)!;
-    const [myValue, theirValue] = [myField?.value, theirField?.value];
-    if (myField && [baseValue, myValue].some(Array.isArray)) {
-      const value = mergeMediaIds(
+    recordConflict(baseText, {label: caption, type: 'text', ...sides});
+    return sides.mine;
+  }
+
+  function mergeValue(
+    baseValue: FieldValue | undefined,
+    {label, type, value: myValue}: PointField,
+    theirValue: FieldValue | undefined,
+  ): FieldValue {
+    if ([baseValue, myValue].some(Array.isArray)) {
+      return mergeMediaIds(
         toIdList(baseValue),
         toIdList(myValue),
         toIdList(theirValue),
       );
-      return {...myField, value};
+    }
+    if (theirValue !== undefined && myValue === baseValue) {
+      return theirValue;
     }
     recordConflict(baseValue, {label, type, mine: myValue, theirs: theirValue});
-    return myField;
+    return myValue;
   }
 
-  const isRenamed = mine.name !== base.name;
-  if (isRenamed) {
-    const names = {mine: mine.name, theirs: theirs.name};
-    recordConflict(base.name, {label: 'Name', type: 'text', ...names});
+  function mergeField(id: string): PointField | undefined {
+    const baseField = baseFields.get(id);
+    const myField = myFields.get(id);
+    const theirField = theirFields.get(id);
+    if (areFieldsEqual(myField, baseField)) {
+      return theirField;
+    }
+    if (!myField) {
+      const {label, type, value} = baseField!;
+      const sides = {mine: undefined, theirs: theirField?.value};
+      recordConflict(value, {label, type, ...sides});
+      return undefined;
+    }
+    const label =
+      baseField && theirField
+        ? mergeText(`Label of “${baseField.label}”`, {
+            base: baseField.label,
+            mine: myField.label,
+            theirs: theirField.label,
+          })
+        : myField.label;
+    const value = mergeValue(baseField?.value, myField, theirField?.value);
+    return {...myField, label, value};
   }
+
+  const name = mergeText('Name', {
+    base: base.name,
+    mine: mine.name,
+    theirs: theirs.name,
+  });
   const orderedIds = isOrderChanged(base, mine)
     ? new Set([...myFields.keys(), ...theirFields.keys()])
     : new Set([...theirFields.keys(), ...myFields.keys()]);
   const fields = [...orderedIds].flatMap(id => mergeField(id) ?? []);
-  return {
-    merged: {name: isRenamed ? mine.name : theirs.name, fields},
-    conflicts,
-  };
+  return {merged: {name, fields}, conflicts};
 }

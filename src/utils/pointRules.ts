@@ -1,6 +1,6 @@
 import type {FieldType, Point, Role} from '../types/api';
 import {normalizeText} from './text';
-import {findTextError} from './validation';
+import {createStringSchema, findTextError} from './validation';
 
 export const MAX_POINT_NAME_LENGTH = 80;
 export const MAX_FIELD_COUNT = 200;
@@ -33,6 +33,10 @@ export function findLabelError(
     maxLength: MAX_LABEL_LENGTH,
     requiredMessage: 'Enter a label.',
   });
+}
+
+export function createLabelSchema(otherFields: FieldKind[]) {
+  return createStringSchema(label => findLabelError(label, otherFields));
 }
 
 /** Returns the distinct labels and types of `points`, most used first. */

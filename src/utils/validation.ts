@@ -21,11 +21,18 @@ export function findTextError(
     : undefined;
 }
 
-export function createTextSchema(rule: TextRule) {
+/** `findError` returns the user's message for invalid text. */
+export function createStringSchema(
+  findError: (text: string) => string | undefined,
+) {
   return string().test((text = '', context) => {
-    const message = findTextError(text, rule);
+    const message = findError(text);
     return message ? context.createError({message}) : true;
   });
+}
+
+export function createTextSchema(rule: TextRule) {
+  return createStringSchema(text => findTextError(text, rule));
 }
 
 export const emailSchema = string()

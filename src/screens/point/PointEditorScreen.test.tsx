@@ -53,6 +53,22 @@ test('a duplicate label is refused', async () => {
   expect(await screen.findByText(/already has an item/)).toBeOnTheScreen();
 });
 
+test('a renamed item keeps its value', async () => {
+  const {fetchValues} = await openAreaEditor();
+
+  await pressButton('Rename Crop');
+  await enterText('Label', 'Variety');
+  await pressButton('Rename');
+  await screen.findByLabelText('Variety');
+  await submitEditor();
+
+  expect(await fetchValues()).toEqual({
+    Variety: 'Wheat',
+    Moisture: '9.5',
+    Sown: '2026-10-14',
+  });
+});
+
 test('a new order is saved', async () => {
   const {fetchValues} = await openAreaEditor();
 

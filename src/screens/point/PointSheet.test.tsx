@@ -5,7 +5,7 @@ import {
   enterText,
   pressButton,
 } from '../../../dev/testing/renderApp';
-import {fetchPoint} from '../../services/api/points';
+import {fetchPoint, updatePoint} from '../../services/api/points';
 
 test('a viewer reads the values and has no Edit button', async () => {
   await openAreaSheet('viewer');
@@ -26,6 +26,22 @@ test('an editor renames the point', async () => {
   await chooseMenuAction('More actions', 'Rename');
   await enterText('Name', 'Top Field');
   await pressButton('Save');
+
+  expect(
+    await screen.findByRole('heading', {name: 'Top Field'}),
+  ).toBeOnTheScreen();
+});
+
+test("a rename shows someone else's new name before it overwrites it", async () => {
+  const {owner, area} = await openAreaSheet('editor');
+  await chooseMenuAction('More actions', 'Rename');
+  await enterText('Name', 'Top Field');
+  await updatePoint(owner.api, area.id, {version: 1, name: 'Low Field'});
+  await screen.findByText('Low Field', {includeHiddenElements: true});
+
+  await pressButton('Save');
+  await screen.findByText("It's now called “Low Field”.");
+  await pressButton('Overwrite');
 
   expect(
     await screen.findByRole('heading', {name: 'Top Field'}),

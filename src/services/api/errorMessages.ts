@@ -18,7 +18,7 @@ const MESSAGES: Record<string, string> = {
     'That was a different account. Sign in with this one to confirm.',
   forbidden: "You don't have permission to do that.",
   not_found: 'This was deleted or is no longer shared with you.',
-  version_conflict: 'Changed by someone else. Open it again and retry.',
+  version_conflict: 'Changed by someone else. Check it and try again.',
   state_conflict: 'This has changed since you opened it. Check it again.',
   validation_failed: "Something you entered isn't valid. Check it and retry.",
   file_rejected: "A file can't be sent. Remove or replace the marked one.",

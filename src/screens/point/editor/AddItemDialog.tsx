@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {object, string} from 'yup';
+import {object} from 'yup';
 import {Button} from '../../../components/Button';
 import {SectionTitle} from '../../../components/Card';
 import {Chip, WrappingRow} from '../../../components/Chip';
@@ -9,8 +9,8 @@ import {useForm} from '../../../hooks/useForm';
 import {usePoints} from '../../../hooks/usePoints';
 import type {FieldType} from '../../../types/api';
 import {
+  createLabelSchema,
   filterSuggestions,
-  findLabelError,
   rankFieldKinds,
   type FieldKind,
 } from '../../../utils/pointRules';
@@ -40,12 +40,7 @@ export function AddItemDialog({
   );
   const form = useForm<FieldKind>({
     initialValues: {label: '', type: 'text'},
-    validationSchema: object({
-      label: string().test((label = '', context) => {
-        const message = findLabelError(label, existingFields);
-        return message ? context.createError({message}) : true;
-      }),
-    }),
+    validationSchema: object({label: createLabelSchema(existingFields)}),
     submitValues: async ({label, type}) =>
       onAdd({label: normalizeText(label), type}),
   });

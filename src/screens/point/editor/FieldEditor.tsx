@@ -18,6 +18,7 @@ interface FieldEditorProps {
   /** Given to media fields only, so that its progress renders no others. */
   upload?: AttachmentUpload;
   onChange(fieldId: string, input: FieldInput): void;
+  onRename(field: FieldDefinition): void;
   onDelete(field: FieldDefinition): void;
 }
 
@@ -50,7 +51,7 @@ function ValueInput({field, input, error, upload, onChange}: FieldEditorProps) {
 
 /** One item of the form. Memoised, because a point has up to 200. */
 export const FieldEditor = memo(function FieldEditor(props: FieldEditorProps) {
-  const {field, onDelete} = props;
+  const {field, onRename, onDelete} = props;
   return (
     <View style={styles.item}>
       <View style={styles.heading}>
@@ -60,6 +61,12 @@ export const FieldEditor = memo(function FieldEditor(props: FieldEditorProps) {
           style={styles.label}>
           {field.label}
         </AppText>
+        <IconButton
+          icon="drive-file-rename-outline"
+          accessibilityLabel={`Rename ${field.label}`}
+          color="textSecondary"
+          onPress={() => onRename(field)}
+        />
         <IconButton
           icon="delete-outline"
           accessibilityLabel={`Delete ${field.label}`}
@@ -73,7 +80,7 @@ export const FieldEditor = memo(function FieldEditor(props: FieldEditorProps) {
 });
 
 const styles = StyleSheet.create({
-  // The delete button's 44-point target already separates the items.
+  // The buttons' 44-point targets already separate the items.
   item: {marginTop: -spacing.md},
   heading: {flexDirection: 'row', alignItems: 'flex-end'},
   label: {flex: 1, paddingBottom: 6},

@@ -9,12 +9,14 @@ import {isMediaKind} from '../../../utils/mediaRules';
 import {
   addFormField,
   removeFormField,
+  renameFormField,
   type FieldDefinition,
   type FieldInput,
 } from '../../../utils/pointForm';
 import {MAX_FIELD_COUNT, type FieldKind} from '../../../utils/pointRules';
 import {AddItemDialog} from './AddItemDialog';
 import {FieldEditor} from './FieldEditor';
+import {RenameItemDialog} from './RenameItemDialog';
 
 interface PointFormFieldsProps {
   editor: PointEditor;
@@ -30,6 +32,9 @@ export function PointFormFields({
   const {values, errors, setFieldValue, setValues} = editor;
   const {confirmAction} = useDialogs();
   const [isAddingItem, setIsAddingItem] = useState(false);
+  const [renamedField, setRenamedField] = useState<FieldDefinition | null>(
+    null,
+  );
 
   const changeInput = useCallback(
     (fieldId: string, input: FieldInput) =>
@@ -58,6 +63,11 @@ export function PointFormFields({
     setIsAddingItem(false);
   }
 
+  function renameItem(fieldId: string, label: string): void {
+    setValues(renameFormField(values, fieldId, label));
+    setRenamedField(null);
+  }
+
   return (
     <>
       <TextField
@@ -74,6 +84,7 @@ export function PointFormFields({
           error={errors.inputs?.[field.id]}
           upload={isMediaKind(field.type) ? editor.upload : undefined}
           onChange={changeInput}
+          onRename={setRenamedField}
           onDelete={deleteItem}
         />
       ))}
@@ -103,6 +114,14 @@ export function PointFormFields({
           existingFields={values.fields}
           onAdd={addItem}
           onCancel={() => setIsAddingItem(false)}
+        />
+      )}
+      {renamedField && (
+        <RenameItemDialog
+          initialLabel={renamedField.label}
+          otherFields={values.fields.filter(({id}) => id !== renamedField.id)}
+          onRename={label => renameItem(renamedField.id, label)}
+          onCancel={() => setRenamedField(null)}
         />
       )}
     </>

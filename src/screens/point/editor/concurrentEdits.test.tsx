@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {
   openAreaEditor,
   submitEditor,
@@ -75,9 +75,15 @@ test("the draft of a deleted point keeps only the user's own input", async () =>
   const {drafts, pointSync} = await runtime.getWorkspace(user.id);
 
   await pointSync.syncPoints();
+  await enterText('Crop', 'Barley');
 
-  const {base, values} = drafts.store.getState()[area.id];
-  expect([base.fields, Object.values(values.inputs)]).toEqual([[], ['Oats']]);
+  await waitFor(() => {
+    const {base, values} = drafts.store.getState()[area.id];
+    expect([base.fields, Object.values(values.inputs)]).toEqual([
+      [],
+      ['Barley'],
+    ]);
+  });
 });
 
 test('the changes to a deleted point move to another point', async () => {
@@ -124,4 +130,22 @@ test('an editor who becomes a viewer is offered another point', async () => {
 
   await screen.findByText(/permission to edit this point any more/);
   expect(screen.getByRole('button', {name: 'Move'})).toBeOnTheScreen();
+});
+
+test("moved changes join the target's own draft", async () => {
+  const {runtime, user, spot} = await saveDeletedPoint();
+  const {drafts} = await runtime.getWorkspace(user.id);
+  await drafts.saveDraft({
+    kind: 'edit',
+    id: spot.id,
+    base: spot,
+    values: {name: 'North trough', fields: [], inputs: {}},
+    editedFieldIds: [],
+  });
+
+  await pressButton('Move');
+  await pressButton(/Water trough/);
+
+  expect(await screen.findByDisplayValue('North trough')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Oats')).toBeOnTheScreen();
 });

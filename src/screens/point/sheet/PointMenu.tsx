@@ -1,20 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {NameDialog} from '../../../components/NameDialog';
 import {OverflowMenu, type MenuAction} from '../../../components/OverflowMenu';
 import {useDialogs} from '../../../hooks/useDialogs';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useDeletePoint, useUpdatePoint} from '../../../hooks/usePointMutations';
+import {useDeletePoint} from '../../../hooks/usePointMutations';
 import {useIsSketching, useSketchActions} from '../../../hooks/useSketch';
 import {showErrorToast, showToast} from '../../../services/toast';
 import type {CachedPoint} from '../../../types/point';
-import {canEditPoint, MAX_POINT_NAME_LENGTH} from '../../../utils/pointRules';
+import {canEditPoint} from '../../../utils/pointRules';
+import {RenamePointDialog} from './RenamePointDialog';
 
 export function PointMenu({point}: {point: CachedPoint}) {
   const navigation = useNavigation();
   const {confirmAction} = useDialogs();
   const {formatCount} = useFormatters();
-  const {mutateAsync: updatePoint} = useUpdatePoint(point.id);
   const {mutateAsync: deletePoint} = useDeletePoint(point.id);
   const {startEditSketch} = useSketchActions();
   const isSketching = useIsSketching();
@@ -48,7 +47,7 @@ export function PointMenu({point}: {point: CachedPoint}) {
   ];
   const shapeAction: MenuAction = {
     label: point.kind === 'area' ? 'Edit boundary' : 'Move spot',
-    icon: point.kind === 'area' ? 'polyline' : 'open-with',
+    icon: point.kind === 'area' ? 'pentagon' : 'open-with',
     onPress: () => startEditSketch(point),
   };
   const ownerActions: MenuAction[] = [
@@ -76,13 +75,7 @@ export function PointMenu({point}: {point: CachedPoint}) {
         ]}
       />
       {isRenaming && (
-        <NameDialog
-          title={`Rename ${point.kind}`}
-          initialName={point.name}
-          maxLength={MAX_POINT_NAME_LENGTH}
-          submitName={name => updatePoint({version: point.version, name})}
-          onClose={() => setIsRenaming(false)}
-        />
+        <RenamePointDialog point={point} onClose={() => setIsRenaming(false)} />
       )}
     </>
   );
