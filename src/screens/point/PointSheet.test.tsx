@@ -37,7 +37,7 @@ test("a rename shows someone else's new name before it overwrites it", async () 
   await chooseMenuAction('More actions', 'Rename');
   await enterText('Name', 'Top Field');
   await updatePoint(owner.api, area.id, {version: 1, name: 'Low Field'});
-  await screen.findByText('Low Field', {includeHiddenElements: true});
+  await screen.findAllByText('Low Field', {includeHiddenElements: true});
 
   await pressButton('Save');
   await screen.findByText("It's now called “Low Field”.");
