@@ -67,9 +67,12 @@ export function findShownAreasAt(
 }
 
 function searchShownEntries(source: SceneSource, bounds: Bounds): IndexEntry[] {
-  return source.index
-    .searchBounds(bounds)
-    .filter(entry => !source.hiddenOwnerIds.includes(entry.point.ownerId));
+  const entries = source.index.searchBounds(bounds);
+  return source.hiddenOwnerIds.length === 0
+    ? entries
+    : entries.filter(
+        ({point}) => !source.hiddenOwnerIds.includes(point.ownerId),
+      );
 }
 
 function toDrawable(
@@ -105,12 +108,25 @@ function takeWithinBudget(
   return {drawables, overlayCount, isComplete};
 }
 
+/** Puts the `count` largest areas first, in order, without the cost of sorting the others. */
+function moveLargestFirst(areas: IndexEntry[], count: number): IndexEntry[] {
+  const getSize = ({point}: IndexEntry) => point.areaM2 ?? 0;
+  const minSize = new Float64Array(areas.map(getSize)).sort().at(-count) ?? 0;
+  const largest: IndexEntry[] = [];
+  const others: IndexEntry[] = [];
+  for (const area of areas) {
+    (getSize(area) >= minSize ? largest : others).push(area);
+  }
+  return largest.sort((a, b) => getSize(b) - getSize(a)).concat(others);
+}
+
 /** Clusters the spots, and then as many of the smallest areas as the budget requires. */
 function clusterOverflow(entries: IndexEntry[], {bounds, zoom}: Viewport) {
   const spots = entries.filter(entry => entry.point.kind === 'spot');
-  const areas = entries
-    .filter(entry => entry.point.kind === 'area')
-    .sort((a, b) => (b.point.areaM2 ?? 0) - (a.point.areaM2 ?? 0));
+  const areas = moveLargestFirst(
+    entries.filter(entry => entry.point.kind === 'area'),
+    OVERLAY_BUDGET,
+  );
 
   let kept = takeWithinBudget(areas, bounds, CLUSTERED_BUDGET);
   let clustering = kept.isComplete

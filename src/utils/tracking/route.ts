@@ -7,6 +7,8 @@ export const ROUTE_VERTEX_LIMIT = 2000;
 // The spare quarter spreads the cost of one simplification over 500 new vertices.
 const SIMPLIFIED_VERTEX_COUNT = 1500;
 const MIN_TOLERANCE_M = 0.5;
+// Douglas-Peucker takes quadratic time on a zigzag, such as the rows of a field.
+const EDGES_PER_CHUNK = 32;
 
 export interface RouteSegment {
   segmentIndex: number;
@@ -22,6 +24,20 @@ export function countVertices(route: Route): number {
   return route.reduce((count, {vertices}) => count + vertices.length, 0);
 }
 
+/** Simplifies each chunk on its own. Neighbouring chunks share an end vertex. */
+function simplifyInChunks<Vertex extends {x: number; y: number}>(
+  line: Vertex[],
+  tolerance: number,
+): Vertex[] {
+  const kept = line.slice(0, 1);
+  for (let start = 0; start < line.length - 1; start += EDGES_PER_CHUNK) {
+    const chunk = line.slice(start, start + EDGES_PER_CHUNK + 1);
+    // simplify-js returns a subset of the objects that it receives.
+    kept.push(...(simplify(chunk, tolerance, true).slice(1) as Vertex[]));
+  }
+  return kept;
+}
+
 /** Returns no vertices for a line that is smaller than `toleranceM`. */
 function simplifyLine(vertices: LatLng[], toleranceM: number) {
   const longitudeScale = getLongitudeScale(vertices[0]!.lat);
@@ -35,9 +51,7 @@ function simplifyLine(vertices: LatLng[], toleranceM: number) {
     ({x, y}) => Math.hypot(x - first.x, y - first.y) > toleranceM,
   );
   return isVisible
-    ? simplify(projected, toleranceM, true).map(
-        point => (point as typeof first).vertex,
-      )
+    ? simplifyInChunks(projected, toleranceM).map(point => point.vertex)
     : [];
 }
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from hedgerow.accounts.schemas import AccountDeletion
@@ -11,8 +11,7 @@ from hedgerow.core.settings import Settings
 from hedgerow.friendships.service import publish_profile_change
 from hedgerow.imports.service import remove_user_import_files
 from hedgerow.media.references import remove_user_media
-from hedgerow.points.models import PointRecord
-from hedgerow.points.storage import delete_points
+from hedgerow.points.storage import delete_owner_points
 from hedgerow.posts.service import remove_author
 from hedgerow.sso.service import verify_reauthentication
 from hedgerow.sync.revisions import lock_owners
@@ -34,8 +33,7 @@ def delete_account(
 
     remove_user_import_files(session, user_id)
     remove_author(session, user_id, keep_posts=body.keep_posts)
-    point_ids = session.scalars(select(PointRecord.id).where(PointRecord.owner_id == user_id)).all()
-    delete_points(session, user_id, point_ids)
+    delete_owner_points(session, user_id)
     remove_user_media(session, user_id)
 
     session.execute(delete(UserRecord).where(UserRecord.id == user_id))

@@ -9,7 +9,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import ColumnElement, Select, delete, exists, select
 from sqlalchemy.orm import Session
 
 from hedgerow.core.errors import ValidationFailedError
@@ -74,7 +74,7 @@ def remove_holder_references(
     _remove_references(session, _match_holders(holder_type, holder_ids))
 
 
-def remove_point_references(session: Session, point_ids: Collection[UUID]) -> None:
+def remove_point_references(session: Session, point_ids: Collection[UUID] | Select[UUID]) -> None:
     """Remove the references of the points' values and posts, before the points are deleted."""
     _remove_references(session, MediaReferenceRecord.point_id.in_(point_ids))
 

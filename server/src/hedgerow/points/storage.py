@@ -15,7 +15,12 @@ from hedgerow.media.references import remove_point_references
 from hedgerow.points.geometry import Geometry, compute_bounds
 from hedgerow.points.models import PointFieldRecord, PointRecord
 from hedgerow.points.schemas import Point, PointField
-from hedgerow.sync.revisions import increment_revision, insert_documents, replace_documents
+from hedgerow.sync.revisions import (
+    delete_owner_documents,
+    increment_revision,
+    insert_documents,
+    replace_documents,
+)
 
 GEOMETRY_ADAPTER: TypeAdapter[Geometry] = TypeAdapter(Geometry)
 
@@ -78,6 +83,15 @@ def delete_points(session: Session, owner_id: UUID, point_ids: Collection[UUID])
     session.execute(delete(PointRecord).where(PointRecord.id.in_(point_ids)))
 
 
+def delete_owner_points(session: Session, owner_id: UUID) -> None:
+    """Delete the points of an account that is being deleted, which nobody syncs tombstones from."""
+    _publish_change(session, owner_id, point_ids=None)
+    delete_owner_documents(session, owner_id)
+    is_owned = PointRecord.owner_id == owner_id
+    remove_point_references(session, select(PointRecord.id).where(is_owned))
+    session.execute(delete(PointRecord).where(is_owned))
+
+
 def _serialize_points(points: Sequence[Point]) -> dict[UUID, bytes | None]:
     return {point.id: point.model_dump_json().encode() for point in points}
 
@@ -105,6 +119,6 @@ def _insert_fields(session: Session, points: Sequence[Point]) -> None:
         session.connection().execute(insert(PointFieldRecord), rows)
 
 
-def _publish_change(session: Session, owner_id: UUID, point_ids: set[UUID]) -> None:
+def _publish_change(session: Session, owner_id: UUID, point_ids: set[UUID] | None) -> None:
     event = Event(type=EventType.POINTS_CHANGED, owner_id=owner_id)
     publish_event(session, get_audience_ids(session, owner_id, point_ids), event)

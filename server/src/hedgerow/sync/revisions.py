@@ -52,3 +52,7 @@ def replace_documents(
 ) -> None:
     session.execute(delete(PointDocumentRecord).where(PointDocumentRecord.point_id.in_(documents)))
     insert_documents(session, owner_id, revision, documents)
+
+
+def delete_owner_documents(session: Session, owner_id: UUID) -> None:
+    session.execute(delete(PointDocumentRecord).where(PointDocumentRecord.owner_id == owner_id))

@@ -73,18 +73,15 @@ def read_sync_page(
 
 
 def _read_changes(connection: Connection, scope: SyncScope, start: SyncCursor) -> Changes:
-    end = scope.end_cursor
-    if start == end:
-        return Changes(b"", [], end)
+    if start == scope.end_cursor:
+        return Changes(b"", [], start)
 
-    fits_one_page = and_(
-        func.count() <= MAX_PAGE_ROW_COUNT,
-        func.coalesce(func.sum(PointDocumentRecord.size_bytes), 0) <= MAX_PAGE_BYTES,
-    )
-    all_changes = JOINED_CHANGES.where(_match_range(scope, start, end))
-    row = connection.execute(all_changes.having(fits_one_page)).one_or_none()
+    end = _find_row_limit_end(connection, scope, start)
+    fits_one_page = func.coalesce(func.sum(PointDocumentRecord.size_bytes), 0) <= MAX_PAGE_BYTES
+    page_changes = JOINED_CHANGES.where(_match_range(scope, start, end))
+    row = connection.execute(page_changes.having(fits_one_page)).one_or_none()
     if row is None:
-        end = _find_page_end(connection, scope, start)
+        end = _find_byte_limit_end(connection, scope, start)
         row = connection.execute(JOINED_CHANGES.where(_match_range(scope, start, end))).one()
 
     joined_documents, joined_ids = row
@@ -92,7 +89,21 @@ def _read_changes(connection: Connection, scope: SyncScope, start: SyncCursor) -
     return Changes(joined_documents or b"", removed_ids, end)
 
 
-def _find_page_end(connection: Connection, scope: SyncScope, start: SyncCursor) -> SyncCursor:
+def _find_row_limit_end(connection: Connection, scope: SyncScope, start: SyncCursor) -> SyncCursor:
+    """Return the position of row MAX_PAGE_ROW_COUNT, or the scope's end if no row follows it."""
+    rows = connection.execute(
+        select(*SYNC_ORDER)
+        .where(_match_range(scope, start, scope.end_cursor))
+        .order_by(*SYNC_ORDER)
+        .offset(MAX_PAGE_ROW_COUNT - 1)
+        .limit(2)
+    ).all()
+    if len(rows) < 2:
+        return scope.end_cursor
+    return start._replace(revision=rows[0].revision, point_id=rows[0].point_id)
+
+
+def _find_byte_limit_end(connection: Connection, scope: SyncScope, start: SyncCursor) -> SyncCursor:
     """Return the last position within the page limits. A page has at least one row."""
     rows = connection.execute(
         select(*SYNC_ORDER, PointDocumentRecord.size_bytes)
