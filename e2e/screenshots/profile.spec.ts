@@ -24,6 +24,9 @@ test('settings', async ({openApp, demo}) => {
   await openProfile(page, 'Settings');
   await captureState(page, 'profile/settings');
 
+  await page.getByText('Photos and files').scrollIntoViewIfNeeded();
+  await captureState(page, 'profile/settings-storage');
+
   await pressButtons(page, 'About Hedgerow');
   await captureState(page, 'profile/about');
 

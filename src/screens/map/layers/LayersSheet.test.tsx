@@ -1,7 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import MapView, {UrlTile} from 'react-native-maps';
 import {createFakeBackend} from '../../../../dev/fake-backend';
-import {loadMap} from '../../../../dev/testing/map';
+import {listPolygons, loadMap} from '../../../../dev/testing/map';
 import {
   chooseMenuAction,
   enterText,
@@ -9,13 +9,14 @@ import {
   pressButton,
   renderApp,
 } from '../../../../dev/testing/renderApp';
-import {createUser} from '../../../../dev/testing/seeding';
+import {createArea, createUser} from '../../../../dev/testing/seeding';
 import {createTestDevice} from '../../../../dev/testing/testDevice';
 import {openTestWorkspace} from '../../../../dev/testing/testWorkspace';
 import {
   attachTileServer,
   buildTileLayer,
 } from '../../../../dev/testing/tileServer';
+import {brightMapColors, mapColors} from '../../../styles/mapColors';
 
 const DRONE = buildTileLayer({attribution: '© Oak Farm', maxZoom: 3});
 const SOIL = buildTileLayer({
@@ -74,6 +75,20 @@ test('a hidden layer leaves the map with its attribution', async () => {
 
   await waitForTiles([]);
   expect(screen.queryByText('© Oak Farm')).toBeNull();
+});
+
+test('in the dark theme, outlines are pale only while no layer covers the base map', async () => {
+  const {runtime, user, workspace} = await openLayersSheet([DRONE]);
+  await createArea(user);
+  await workspace.pointSync.syncPoints();
+  const waitForOutline = strokeColor =>
+    waitFor(() => expect(listPolygons()).toMatchObject([{strokeColor}]));
+
+  runtime.preferencesStore.setState({theme: 'dark'});
+  await waitForOutline(mapColors.green);
+
+  fireEvent(screen.getByLabelText('Show Drone survey'), 'valueChange', false);
+  await waitForOutline(brightMapColors.green);
 });
 
 test('the base map and the layers outlive a sign-out', async () => {

@@ -37,10 +37,11 @@ function DownloadDialog({
 }: DialogProps & {plan: OfflinePlan}) {
   const {formatCount, formatNumber} = useFormatters();
   const isOnline = useIsOnline();
-  const {mutate, isPending, error, finishedCount, data} =
+  const {mutate, isIdle, isPending, error, finishedCount, data} =
     useOfflineTileDownload();
   const tileCount = formatCount(layerTiles.length, 'tile');
   const zoomRange = `${layerTiles[0]?.tile.z} to ${layerTiles.at(-1)?.tile.z}`;
+  const summary = `${tileCount} of your visible layers, at zoom ${zoomRange}. The Google base map can't be saved.`;
 
   function startDownload() {
     mutate(layerTiles, {
@@ -60,9 +61,9 @@ function DownloadDialog({
   return (
     <Dialog
       title="Save this view offline"
-      message={`${tileCount} of your visible layers, at zoom ${zoomRange}. The Google base map can't be saved.`}
+      message={isIdle ? summary : undefined}
       onDismiss={onClose}>
-      {isCapped && (
+      {isIdle && isCapped && (
         <AppText variant="label" color="textSecondary">
           One download holds up to {formatNumber(MAX_SAVED_TILE_COUNT)} tiles.
           For closer detail, zoom in and save again.

@@ -11,7 +11,7 @@ import {useActiveTrack, useDurationSec} from '../../../hooks/useRecording';
 import {useWatchedPosition} from '../../../hooks/useWatchedPosition';
 import {useWorkspace} from '../../../hooks/useWorkspace';
 import type {LocalTrack} from '../../../services/tracking/localTracks';
-import {spacing} from '../../../styles/theme';
+import {BAR_MAX_FONT_SCALE, spacing} from '../../../styles/theme';
 import {formatDuration} from '../../../utils/formatting';
 import {RecordingStateLabel} from '../../tracks/RecordingStateLabel';
 import {MapPanel} from '../MapPanel';
@@ -45,6 +45,7 @@ function OpenPanel({track}: {track: LocalTrack}) {
           <AppText
             variant="label"
             color="textSecondary"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             style={styles.accuracy}>
             {accuracyText ??
               (recording.state === 'recording' && 'Waiting for GPS…')}
