@@ -113,3 +113,13 @@ def test_outlines_are_a_sample_of_a_large_file(convert):
     report = convert_geometries(convert, *[build_position()] * 600).report
 
     assert (report.spot_count, len(report.outlines)) == (600, 300)
+
+
+def test_area_across_the_antimeridian_is_skipped_with_the_reason(convert):
+    ring = [[179.9, -17], [-179.9, -17], [-179.9, -16.9], [179.9, -16.9], [179.9, -17]]
+
+    result = convert_geometries(
+        convert, build_polygon(), {"type": "Polygon", "coordinates": [ring]}
+    )
+
+    assert "180° meridian" in result.report.skipped_features[0].detail

@@ -1,5 +1,6 @@
 """GeoJSON geometry in WGS84 longitude, latitude: its schemas, validation and measurement."""
 
+from itertools import pairwise
 from typing import Annotated, Literal
 
 import numpy as np
@@ -89,6 +90,8 @@ def _check_area(geometry: AreaGeometry) -> None:
         raise ValueError(f"An area can have at most {MAX_VERTEX_COUNT:,} corners.")
     if any(ring[0] != ring[-1] for ring in rings):
         raise ValueError("Each outline must end where it starts.")
+    if any(abs(end[0] - start[0]) > 180 for ring in rings for start, end in pairwise(ring)):
+        raise ValueError("The outline crosses the 180° meridian. Split it into two parts there.")
     shape = build_shape(geometry)
     if not shape.is_valid:
         reason = shapely.is_valid_reason(shape).partition("[")[0]
