@@ -7,3 +7,8 @@ div:has(+ input[role='switch']) {
 div:has(+ div + input[role='switch']) {
   height: 100% !important;
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

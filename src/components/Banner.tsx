@@ -8,6 +8,9 @@ import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {PressableSurface} from './PressableSurface';
 
+/** Banners are pinned over maps and forms, which larger text would cover. */
+const MESSAGE_MAX_FONT_SCALE = 1.5;
+
 interface BannerProps {
   message: string;
   icon: IconName;
@@ -33,6 +36,7 @@ export function Banner({
         aria-live="polite"
         variant="labelStrong"
         color={foreground}
+        maxFontSizeMultiplier={MESSAGE_MAX_FONT_SCALE}
         style={styles.message}>
         {message}
       </AppText>
