@@ -48,6 +48,12 @@ test('layers', async ({openApp, demo}) => {
   await setOpacity(page, 'Drone survey, May', 40);
   await captureState(page, 'layers/list');
 
+  await pressButton(page, 'More for Drone survey, May');
+  await captureState(page, 'layers/menu');
+  await page.getByRole('menuitem', {name: 'Delete'}).click();
+  await captureState(page, 'layers/delete');
+  await pressButton(page, 'Cancel');
+
   await page.getByRole('switch', {name: 'Show Soil types'}).click();
   await page.getByRole('radio', {name: 'Satellite'}).click();
   await pressButton(page, 'Close');

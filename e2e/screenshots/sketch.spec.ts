@@ -1,5 +1,7 @@
+import {createSpot, createUser} from '../../dev/testing/seeding';
+import {updatePoint} from '../../src/services/api/points';
 import {captureState} from '../support/captureState';
-import {expect, test} from '../support/fixtures';
+import {expect, server, test} from '../support/fixtures';
 import {goOffline} from '../support/network';
 import {getButton, getTextbox, openPointSheet} from '../support/pointScreens';
 import {addCorners, moveCrosshair, startSketch} from '../support/sketching';
@@ -93,4 +95,24 @@ test('adjusting a boundary', async ({openApp, demo}) => {
   await getButton(page, 'Move corner').click();
   await moveCrosshair(page, [90, 10]);
   await captureState(page, 'sketch/adjust-moving');
+});
+
+test('moving a spot', async ({openApp}) => {
+  const owner = await createUser(server, 'Oak Farm');
+  const spot = await createSpot(owner);
+  const page = await openApp(owner);
+  await openPointSheet(page, spot.name);
+  await getButton(page, 'More actions').click();
+  await page.getByRole('menuitem', {name: 'Move spot'}).click();
+  await page.getByText('Edit spot').waitFor();
+  await moveCrosshair(page, [60, 40]);
+  await captureState(page, 'sketch/move-spot');
+
+  await updatePoint(owner.api, spot.id, {
+    version: spot.version,
+    geometry: {type: 'Point', coordinates: [5.0005, 52.001]},
+  });
+  await getButton(page, 'Save spot here').click();
+  await page.getByText('Changed on another phone').waitFor();
+  await captureState(page, 'sketch/overwrite');
 });

@@ -100,6 +100,10 @@ test('list and detail', async ({openApp, demo}) => {
   await page.getByRole('img', {name: 'Finish'}).waitFor();
   await captureState(page, 'tracks/detail');
   await page.getByRole('button', {name: /^Options for Hedge/}).click();
+  await page.getByRole('menuitem', {name: 'Rename'}).click();
+  await captureText(page, 'Rename track', 'rename');
+  await getButton(page, 'Cancel').click();
+  await page.getByRole('button', {name: /^Options for Hedge/}).click();
   await page.getByRole('menuitem', {name: 'Delete'}).click();
   await captureText(page, 'deleted for good', 'delete');
   await getButton(page, 'Cancel').click();
