@@ -48,6 +48,8 @@ def create_post(session: Session, user_id: UUID, body: PostCreate) -> None:
 
 
 def delete_post(session: Session, user_id: UUID, post_id: UUID) -> None:
+    # Media references change, and those need the owner's lock.
+    lock_owners(session, require_post(session, user_id, post_id).point_owner_id)
     post = lock_post(session, user_id, post_id)
     if not can_moderate_post(user_id, post):
         raise ForbiddenError(f"Only the author or the point's owner can delete post {post_id}.")
@@ -85,9 +87,11 @@ def remove_like(session: Session, user_id: UUID, post_id: UUID) -> None:
 
 
 def lock_post(session: Session, user_id: UUID, post_id: UUID) -> PostRecord:
-    """Return the post, which nobody else can delete or unshare until the commit."""
-    lock_owners(session, require_post(session, user_id, post_id).point_owner_id)
-    # The post or the share may have been deleted while this transaction waited for the lock.
+    """Return the post, which nobody else can delete until the commit.
+
+    It takes no owner lock, so that likes and comments do not queue behind the farm's edits.
+    """
+    session.execute(select(PostRecord.id).where(PostRecord.id == post_id).with_for_update())
     return require_post(session, user_id, post_id)
 
 
