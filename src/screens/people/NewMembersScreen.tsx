@@ -1,13 +1,13 @@
 import {Avatar} from '../../components/Avatar';
 import {RowGroup} from '../../components/Card';
 import {ChoiceRow} from '../../components/ChoiceRow';
-import {EmptyState} from '../../components/EmptyState';
 import {QueryContent} from '../../components/QueryContent';
 import {FormScreen} from '../../components/FormScreen';
 import {useFriendships} from '../../hooks/useFriendships';
 import {useAddMembers, useGroups} from '../../hooks/useGroups';
 import type {AppScreenProps} from '../../types/navigation';
 import {hasMember} from '../../utils/people/shares';
+import {FindPeopleState} from './FindPeopleState';
 import {useSelection} from './useSelection';
 
 export function NewMembersScreen({
@@ -51,15 +51,9 @@ export function NewMembersScreen({
               ))}
             </RowGroup>
           ) : (
-            <EmptyState
-              icon="group-add"
+            <FindPeopleState
               title="No friends to add"
               message="Only friends can join your group. Find more people first."
-              action={{
-                label: 'Find people',
-                icon: 'search',
-                onPress: () => navigation.navigate('Friends'),
-              }}
             />
           )
         }

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {RowGroup} from '../../components/Card';
 import {ChoiceRow} from '../../components/ChoiceRow';
-import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import {QueryContent} from '../../components/QueryContent';
 import {FormScreen} from '../../components/FormScreen';
@@ -15,6 +14,7 @@ import {
   ROLE_LABELS,
 } from '../../utils/people/shares';
 import {capitalizeText} from '../../utils/text';
+import {FindPeopleState} from './FindPeopleState';
 import {useAllPointsLabel} from './useAllPointsLabel';
 import {useSelection} from './useSelection';
 import {useShareRecipients} from './useShareRecipients';
@@ -127,15 +127,9 @@ export function NewShareScreen({
               </RowGroup>
             </>
           ) : (
-            <EmptyState
-              icon="group-add"
+            <FindPeopleState
               title="Add friends to share"
               message="You can share with people once they've accepted your friend request."
-              action={{
-                label: 'Find people',
-                icon: 'search',
-                onPress: () => navigation.navigate('Friends'),
-              }}
             />
           )
         }
