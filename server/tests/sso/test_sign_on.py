@@ -6,6 +6,7 @@ import pytest
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 
 from dev.server import openid_provider
+from hedgerow.auth.tasks import delete_expired_credentials
 from hedgerow.sso import service
 from tests.factories import build_api_user, read_error, read_field_errors, read_json
 from tests.processes import find_free_port
@@ -101,7 +102,30 @@ def test_callback_works_once(client):
     callback_url = visit_provider(client)
     client.get(callback_url, follow_redirects=False)
 
-    assert list(read_field_errors(client.get(callback_url, follow_redirects=False))) == ["state"]
+    response = client.get(callback_url, follow_redirects=False)
+
+    assert response.headers["location"] == "hedgerow://sso?error=expired"
+
+
+def test_late_callback_returns_to_the_app_after_a_cleanup(client, resources, monkeypatch):
+    monkeypatch.setattr(service, "ATTEMPT_LIFETIME", timedelta(hours=-2))
+    callback_url = visit_provider(client)
+    delete_expired_credentials(resources)
+
+    response = client.get(callback_url, follow_redirects=False)
+
+    assert response.headers["location"] == "hedgerow://sso?error=expired"
+
+
+def test_callback_of_a_deleted_attempt_shows_a_page(client, resources, monkeypatch):
+    monkeypatch.setattr(service, "ATTEMPT_LIFETIME", timedelta(days=-2))
+    callback_url = visit_provider(client)
+    delete_expired_credentials(resources)
+
+    response = client.get(callback_url, follow_redirects=False)
+
+    assert response.status_code == 410
+    assert "<h1>This sign-in has expired</h1>" in response.text
 
 
 def test_matching_email_does_not_link_an_account(client, user):

@@ -10,6 +10,7 @@ const MESSAGES: Record<string, string> = {
   invalid_credentials: "That e-mail and password don't match.",
   email_taken: 'That e-mail already has an account. Sign in instead.',
   sso_failed: "Single sign-on didn't finish. Try again.",
+  sso_expired: 'The sign-in page was open too long. Try again.',
   sso_email_taken:
     'That e-mail already has an account. Sign in with its password.',
   sso_email_missing:

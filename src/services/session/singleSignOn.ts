@@ -50,7 +50,10 @@ export async function requestSsoProof(
   if (error === 'cancelled') {
     return null;
   }
-  throw new ApiError('sso_failed', `The redirect has error=${error}.`);
+  throw new ApiError(
+    error === 'expired' ? 'sso_expired' : 'sso_failed',
+    `The redirect has error=${error}.`,
+  );
 }
 
 /** The server's codes for a failed exchange read as password errors, so they get their own. */

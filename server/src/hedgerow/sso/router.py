@@ -5,7 +5,7 @@ from typing import Annotated
 from authlib.common.urls import add_params_to_uri
 from fastapi import APIRouter, Depends, Request
 from fastapi.concurrency import run_in_threadpool
-from fastapi.responses import RedirectResponse
+from fastapi.responses import HTMLResponse, RedirectResponse, Response
 
 from hedgerow.auth.rate_limits import LOGINS_PER_ADDRESS
 from hedgerow.auth.schemas import AuthResult
@@ -17,6 +17,17 @@ from hedgerow.sso.provider import OpenIdProvider, load_provider
 from hedgerow.sso.schemas import AuthProviders, SsoAuthorization, SsoProof, SsoProvider, SsoStart
 
 router = APIRouter(prefix="/auth", tags=["auth"])
+
+# Shown in the phone's browser: without the attempt, the app's redirect URI is unknown.
+UNKNOWN_ATTEMPT_PAGE = """<!doctype html>
+<html lang="en">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="color-scheme" content="light dark">
+<title>Hedgerow</title>
+<body style="margin: 3rem 1.5rem; font: 1rem/1.5 system-ui">
+<h1>This sign-in has expired</h1>
+<p>Close this page and sign in again from the Hedgerow app.</p>
+"""
 
 
 async def get_provider(resources: AppResources) -> OpenIdProvider:
@@ -59,23 +70,32 @@ async def start_sso(
     return SsoAuthorization(authorization_url=request.url)
 
 
-@router.get("/sso/callback", status_code=302, response_class=RedirectResponse)
+@router.get(
+    "/sso/callback",
+    status_code=302,
+    response_class=RedirectResponse,
+    responses={410: {"description": "`state` is unknown.", "content": {"text/html": {}}}},
+)
 async def complete_sso(
     resources: AppResources,
     provider: Provider,
     callback_url: CallbackUrl,
-    state: str,
+    state: str = "",
     code: str | None = None,
     error: str | None = None,
-) -> str:
-    """Redirect to the app with a one-time `code`, or with `error`: `cancelled` or `failed`."""
-    attempt = await run_in_threadpool(service.load_pending_attempt, resources, state)
-    identity = await provider.fetch_identity(callback_url, attempt, code) if code else None
-    if identity:
+) -> Response:
+    """Redirect to the app with a one-time `code`, or `error`: `cancelled`, `expired`, `failed`."""
+    attempt = await run_in_threadpool(service.find_attempt, resources, state)
+    if attempt is None:
+        return HTMLResponse(UNKNOWN_ATTEMPT_PAGE, status_code=410)
+
+    if not service.is_attempt_pending(attempt):
+        result = {"error": "expired"}
+    elif code and (identity := await provider.fetch_identity(callback_url, attempt, code)):
         result = {"code": await run_in_threadpool(service.issue_code, resources, attempt, identity)}
     else:
         result = {"error": "cancelled" if error == "access_denied" else "failed"}
-    return add_params_to_uri(attempt.app_redirect_uri, result)
+    return RedirectResponse(add_params_to_uri(attempt.app_redirect_uri, result), status_code=302)
 
 
 @router.post("/sso/exchange")

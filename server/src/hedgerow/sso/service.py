@@ -38,12 +38,13 @@ def save_attempt(resources: Resources, body: SsoStart, request: AuthorizationReq
         )
 
 
-def load_pending_attempt(resources: Resources, state: str) -> SsoAttemptRecord:
+def find_attempt(resources: Resources, state: str) -> SsoAttemptRecord | None:
     with resources.begin_session() as session:
-        attempt = session.get(SsoAttemptRecord, hash_token(state))
-    if attempt is None or attempt.code_hash or attempt.expires_at < get_current_time():
-        raise ValidationFailedError({"state": "This sign-in has expired. Start again in the app."})
-    return attempt
+        return session.get(SsoAttemptRecord, hash_token(state))
+
+
+def is_attempt_pending(attempt: SsoAttemptRecord) -> bool:
+    return attempt.code_hash is None and attempt.expires_at > get_current_time()
 
 
 def issue_code(resources: Resources, attempt: SsoAttemptRecord, identity: Identity) -> str:
