@@ -1,9 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {
-  changePassword,
-  confirmPasswordReset,
-  requestPasswordReset,
-} from '../services/api/passwords';
+import {changePassword, requestPasswordReset} from '../services/api/passwords';
 import type {Schemas} from '../types/api';
 import {useRuntime} from './useRuntime';
 import {useWorkspace} from './useWorkspace';
@@ -20,16 +16,5 @@ export function useRequestPasswordReset() {
   const {publicApi} = useRuntime();
   return useMutation({
     mutationFn: (email: string) => requestPasswordReset(publicApi, email),
-  });
-}
-
-/** Sets the new password and signs in. */
-export function useConfirmPasswordReset() {
-  const {publicApi, sessions} = useRuntime();
-  return useMutation({
-    mutationFn: async (confirmation: Schemas['PasswordResetConfirmation']) =>
-      sessions.startSession(
-        await confirmPasswordReset(publicApi, confirmation),
-      ),
   });
 }

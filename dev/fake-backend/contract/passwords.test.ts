@@ -31,6 +31,13 @@ test('a change needs the current password', async () => {
   ).resolves.toMatchObject({user: {id: user.id}});
 });
 
+test('a change can be repeated', async () => {
+  const body = {currentPassword: user.password, newPassword};
+  await changePassword(user.api, body);
+
+  await expect(changePassword(user.api, body)).resolves.toBeFalsy();
+});
+
 test('a reset code works once, and revokes the earlier tokens', async () => {
   const {email} = user;
   await requestPasswordReset(publicApi, email);

@@ -14,7 +14,11 @@ export function addPasswordRoutes(app: Hono, state: State): void {
     const user = getCaller(state, context);
     const body = await context.req.json<Schemas['PasswordChange']>();
     checkLength('newPassword', body.newPassword, 8, 128);
-    if (body.currentPassword !== user.password) {
+    if (
+      ![body.currentPassword, body.newPassword].some(
+        text => text === user.password,
+      )
+    ) {
       const message = 'This is not your current password.';
       throw createValidationError('currentPassword', message);
     }

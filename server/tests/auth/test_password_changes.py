@@ -53,6 +53,12 @@ def test_change_needs_the_current_password(user):
     assert can_log_in(user, PASSWORD)
 
 
+def test_change_can_be_repeated_after_a_lost_response(user):
+    read_json(change_password(user, PASSWORD))
+
+    assert change_password(user, PASSWORD).status_code == 204
+
+
 def test_change_cancels_a_pending_reset(user, request_code):
     code = request_code(user)
 

@@ -5,11 +5,9 @@ import {Button} from '../../components/Button';
 import {ScrollScreen} from '../../components/Screen';
 import {DetailHeader} from '../../components/ScreenHeader';
 import {TextField} from '../../components/TextField';
+import {useConfirmPasswordReset} from '../../hooks/useAuth';
 import {useForm} from '../../hooks/useForm';
-import {
-  useConfirmPasswordReset,
-  useRequestPasswordReset,
-} from '../../hooks/usePasswords';
+import {useRequestPasswordReset} from '../../hooks/usePasswords';
 import {showErrorToast, showToast} from '../../services/toast';
 import type {AuthScreenProps} from '../../types/navigation';
 import {newPasswordSchema} from '../../utils/validation';
@@ -31,7 +29,7 @@ export function ResetPasswordScreen({route}: AuthScreenProps<'ResetPassword'>) {
     initialValues: {code: '', newPassword: ''},
     validationSchema,
     submitValues: ({code, newPassword}) =>
-      confirmReset({email, code: code.trim(), newPassword}),
+      confirmReset({email, code: code.trim(), password: newPassword}),
   });
 
   function resendCode(): void {

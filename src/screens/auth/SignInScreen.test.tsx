@@ -64,6 +64,24 @@ test('only the mailed code resets a forgotten password', async () => {
   expect(await screen.findByLabelText('Profile')).toBeOnTheScreen();
 });
 
+test('a reset whose response was lost signs in on Retry', async () => {
+  await renderApp({backend});
+  await enterText('E-mail', user.email);
+  await pressButton('Forgot password?');
+  await pressButton('Send code');
+  await enterText('New password', 'another long one');
+  await enterText('Code', backend.state.users.get(user.id).resetCode);
+  backend.switches.failRequests(
+    'POST /auth/password-reset/confirm',
+    'lostResponse',
+  );
+
+  await pressButton('Set password and sign in');
+  await pressButton('Retry');
+
+  expect(await screen.findByLabelText('Profile')).toBeOnTheScreen();
+});
+
 test('single sign-on is hidden unless the server has a provider', async () => {
   await renderApp({backend});
 
@@ -95,10 +113,17 @@ test('single sign-on does not open a password account with the same e-mail', asy
 });
 
 test.each([
-  [{type: 'cancel'}, 0],
-  [{type: 'success', url: 'hedgerow://sso?error=cancelled'}, 0],
-  [{type: 'success', url: 'hedgerow://sso?error=failed'}, 1],
-])('the browser result %j shows %i errors', async (result, errorCount) => {
+  [{type: 'cancel'}, []],
+  [{type: 'success', url: 'hedgerow://sso?error=cancelled'}, []],
+  [
+    {type: 'success', url: 'hedgerow://sso?error=failed'},
+    ["Single sign-on didn't finish. Try again."],
+  ],
+  [
+    {type: 'success', url: 'hedgerow://sso?error=expired'},
+    ['The sign-in page was open too long. Try again.'],
+  ],
+])('the browser result %j shows the errors %j', async (result, messages) => {
   answerProviderPage(backend, 'crew@farm.example');
   openAuthSessionAsync.mockClear().mockResolvedValue(result);
   await renderApp({backend});
@@ -108,6 +133,8 @@ test.each([
   await screen.findByRole('button', {name: SSO_BUTTON, busy: false});
 
   await waitFor(() =>
-    expect(screen.queryAllByText(/didn't finish/)).toHaveLength(errorCount),
+    expect(
+      screen.queryAllByRole('alert').map(({props}) => props.children),
+    ).toEqual(messages),
   );
 });

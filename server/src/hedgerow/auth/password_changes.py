@@ -37,9 +37,11 @@ If you did not ask to reset your password, ignore this message.
 def change_password(
     session: Session, settings: Settings, claims: TokenClaims, body: PasswordChange
 ) -> None:
+    """Also succeeds when `new_password` is already set, as in a retry after a lost response."""
     user = session.get_one(UserRecord, claims.user_id, with_for_update=True)
-    # Not 401, which the app would take for an expired token.
-    if not verify_password(settings, body.current_password, user.password_hash):
+    passwords = (body.current_password, body.new_password)
+    if not any(verify_password(settings, password, user.password_hash) for password in passwords):
+        # Not 401, which the app would take for an expired token.
         raise ValidationFailedError({"currentPassword": "This is not your current password."})
     _set_password(session, settings, user, body.new_password)
     revoke_user_tokens(session, user.id, kept_family_id=claims.family_id)
