@@ -32,15 +32,27 @@ test('an editor renames the point', async () => {
   ).toBeOnTheScreen();
 });
 
-test("a rename shows someone else's new name before it overwrites it", async () => {
+async function submitConflictingName() {
   const {owner, area} = await openAreaSheet('editor');
   await chooseMenuAction('More actions', 'Rename');
   await enterText('Name', 'Top Field');
   await updatePoint(owner.api, area.id, {version: 1, name: 'Low Field'});
   await screen.findAllByText('Low Field', {includeHiddenElements: true});
-
   await pressButton('Save');
-  await screen.findByText("It's now called “Low Field”.");
+  await screen.findByText('Oak Farm saved this area as “Low Field”.');
+}
+
+test("Reload puts someone else's new name in the rename dialog", async () => {
+  await submitConflictingName();
+
+  await pressButton('Reload');
+
+  expect(await screen.findByDisplayValue('Low Field')).toBeOnTheScreen();
+});
+
+test("Overwrite replaces someone else's new name", async () => {
+  await submitConflictingName();
+
   await pressButton('Overwrite');
 
   expect(
