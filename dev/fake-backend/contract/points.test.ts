@@ -73,6 +73,21 @@ test('an update upserts, deletes and orders fields, and has history', async () =
   );
 });
 
+test("a spot's history has both positions of a move", async () => {
+  const {id, geometry} = await createSpot(owner);
+
+  await updatePoint(owner.api, id, {
+    version: 1,
+    geometry: {type: 'Point', coordinates: [5.1, 52.1]},
+  });
+
+  const {items} = await owner.api({url: `/points/${id}/history`});
+  expect(items[0]).toMatchObject({
+    oldPosition: geometry.coordinates,
+    newPosition: [5.1, 52.1],
+  });
+});
+
 test.each([
   ['fields.0.value', [buildField('Depth', 'number', 'abc')]],
   ['fields.0.value', [buildField('Sown', 'date', '2026-02-30')]],

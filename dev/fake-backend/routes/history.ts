@@ -26,13 +26,22 @@ function buildFieldChange(
   return {kind, label: field.label, fieldType: field.type, oldValue, newValue};
 }
 
+function getSpotPosition({geometry}: Point) {
+  return geometry.type === 'Point' ? geometry.coordinates : null;
+}
+
 function* findChanges(oldPoint: Point, point: Point): Generator<ChangeFields> {
   if (point.name !== oldPoint.name) {
     yield {kind: 'renamed', oldValue: oldPoint.name, newValue: point.name};
   }
   if (!isDeepStrictEqual(point.geometry, oldPoint.geometry)) {
-    const sizes = {oldAreaM2: oldPoint.areaM2, newAreaM2: point.areaM2};
-    yield {kind: 'geometry_changed', ...sizes};
+    yield {
+      kind: 'geometry_changed',
+      oldAreaM2: oldPoint.areaM2,
+      newAreaM2: point.areaM2,
+      oldPosition: getSpotPosition(oldPoint),
+      newPosition: getSpotPosition(point),
+    };
   }
   for (const field of point.fields) {
     const old = oldPoint.fields.find(({id}) => id === field.id);
@@ -76,6 +85,8 @@ export function recordChanges(
       newValue: null,
       oldAreaM2: null,
       newAreaM2: null,
+      oldPosition: null,
+      newPosition: null,
       ...change,
     });
   }

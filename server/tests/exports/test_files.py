@@ -66,6 +66,15 @@ def test_history_csv_names_values_authors_and_time(team):
     assert rows[0][-1] == point["createdAt"][:19].replace("T", " ")
 
 
+def test_history_csv_has_both_positions_of_a_moved_spot(user):
+    spot = create_point(user, geometry={"type": "Point", "coordinates": [5, 52]})
+    read_json(update_point(user, spot, geometry={"type": "Point", "coordinates": [-70.5, -33.25]}))
+
+    move_row = read_csv(user.get("/exports/history"))[-1]
+
+    assert move_row[2:5] == ["Position", "52.0000000°N 5.0000000°E", "33.2500000°S 70.5000000°W"]
+
+
 @pytest.mark.parametrize(
     "path", ["points?format=geojson", "points?format=kml", "points?format=csv", "history"]
 )

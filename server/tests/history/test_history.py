@@ -46,6 +46,16 @@ def test_geometry_change_has_both_sizes(user):
 
     assert change["kind"] == "geometry_changed"
     assert (change["oldAreaM2"], change["newAreaM2"]) == (area["areaM2"], saved["areaM2"])
+    assert (change["oldPosition"], change["newPosition"]) == (None, None)
+
+
+def test_move_of_a_spot_has_both_positions(user):
+    spot = create_point(user, geometry={"type": "Point", "coordinates": [5.001, 52.5]})
+    read_json(update_point(user, spot, geometry={"type": "Point", "coordinates": [5.002, 52.25]}))
+
+    change = list_changes(user, spot)["items"][0]
+
+    assert (change["oldPosition"], change["newPosition"]) == ([5.001, 52.5], [5.002, 52.25])
 
 
 def test_history_pages_from_newest_to_oldest(user):

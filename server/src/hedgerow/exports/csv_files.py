@@ -79,6 +79,9 @@ def _build_change_cells(row: ChangeRow, separator: DecimalSeparator) -> list[str
     if change.new_area_m2 is not None:
         label, value_type = "Size (ha)", FieldType.NUMBER
         values = [_format_hectares(change.old_area_m2), _format_hectares(change.new_area_m2)]
+    elif change.old_position and change.new_position:
+        label, value_type = "Position", FieldType.NUMBER
+        values = [_format_position(*change.old_position), _format_position(*change.new_position)]
     return [
         escape_formula(point_name),
         CHANGE_NAMES[change.kind],
@@ -95,6 +98,14 @@ def _format_cell(text: str, field_type: FieldType | None, separator: DecimalSepa
 
 def _format_hectares(area_m2: float | None) -> str:
     return "" if area_m2 is None else f"{area_m2 / SQUARE_METRES_PER_HECTARE:.4f}"
+
+
+def _format_position(longitude: float, latitude: float) -> str:
+    """Use hemisphere letters, because a spreadsheet reads a leading minus as a formula."""
+    return (
+        f"{abs(latitude):.7f}°{'S' if latitude < 0 else 'N'} "
+        f"{abs(longitude):.7f}°{'W' if longitude < 0 else 'E'}"
+    )
 
 
 def _build_csv(

@@ -6,6 +6,7 @@ from pydantic import Field
 from hedgerow.core.pagination import Page
 from hedgerow.core.schemas import Schema
 from hedgerow.points.field_values import FieldType
+from hedgerow.points.geometry import Position
 from hedgerow.users.schemas import UserSummary
 
 
@@ -23,7 +24,7 @@ class PointChange(Schema):
     """One change of one save.
 
     The values are names, labels or field values. A media value is its number of files. For a
-    geometry they are null, and an area has its old and new size.
+    geometry they are null: an area has its old and new size, and a spot its old and new position.
     """
 
     id: int
@@ -35,6 +36,8 @@ class PointChange(Schema):
     new_value: str | None
     old_area_m2: float | None
     new_area_m2: float | None
+    old_position: Position | None
+    new_position: Position | None
     changed_at: datetime
     author: UserSummary | None = Field(description="Null when that account was deleted.")
 

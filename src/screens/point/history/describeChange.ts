@@ -1,11 +1,34 @@
 import type {Formatters} from '../../../utils/formatting';
+import {toLatLng} from '../../../utils/map/mercator';
 import {hasStoredValue, type PointChange} from '../../../utils/pointHistory';
+import {formatCoordinates} from '../../../utils/search/parseCoordinates';
+import {measureDistance} from '../../../utils/tracking/haversine';
 import {formatFieldValue, formatMediaCount} from '../fields/fieldTypes';
 
 export interface ChangeDescription {
   title: string;
   oldText: string | null;
   newText: string | null;
+}
+
+function describeGeometryChange(
+  {oldPosition, newPosition, oldAreaM2, newAreaM2}: PointChange,
+  {formatArea, formatDistance}: Formatters,
+): ChangeDescription {
+  if (oldPosition && newPosition) {
+    const from = toLatLng(oldPosition);
+    const to = toLatLng(newPosition);
+    return {
+      title: `Moved ${formatDistance(measureDistance(from, to))}`,
+      oldText: formatCoordinates(from),
+      newText: formatCoordinates(to),
+    };
+  }
+  return {
+    title: 'Boundary changed',
+    oldText: oldAreaM2 === null ? null : formatArea(oldAreaM2),
+    newText: newAreaM2 === null ? null : formatArea(newAreaM2),
+  };
 }
 
 export function describeChange(
@@ -21,21 +44,13 @@ export function describeChange(
       : formatMediaCount(type, Number(value), formatters);
   }
 
-  function formatSize(areaM2: number | null): string | null {
-    return areaM2 === null ? null : formatters.formatArea(areaM2);
-  }
-
   switch (kind) {
     case 'created':
       return {title: 'Created', oldText: null, newText: newValue};
     case 'renamed':
       return {title: 'Renamed', oldText: oldValue, newText: newValue};
     case 'geometry_changed':
-      return {
-        title: change.newAreaM2 === null ? 'Moved' : 'Boundary changed',
-        oldText: formatSize(change.oldAreaM2),
-        newText: formatSize(change.newAreaM2),
-      };
+      return describeGeometryChange(change, formatters);
     case 'field_added':
       return {
         title: `${label} added`,

@@ -1,0 +1,36 @@
+import {createFormatters} from '../../../utils/formatting';
+import {describeChange} from './describeChange';
+
+const formatters = createFormatters({
+  locale: 'en-GB',
+  decimalSeparator: '.',
+  units: 'metric',
+});
+
+test('a moved spot has its distance and both positions, latitude first', () => {
+  const change = {
+    kind: 'geometry_changed',
+    oldPosition: [5, 52],
+    newPosition: [5, 52.001],
+  };
+
+  expect(describeChange(change, formatters)).toEqual({
+    title: 'Moved 111 m',
+    oldText: '52, 5',
+    newText: '52.001, 5',
+  });
+});
+
+test('a changed boundary has both sizes', () => {
+  const change = {
+    kind: 'geometry_changed',
+    oldAreaM2: 30_000,
+    newAreaM2: 34_200,
+  };
+
+  expect(describeChange(change, formatters)).toEqual({
+    title: 'Boundary changed',
+    oldText: '3 ha',
+    newText: '3.42 ha',
+  });
+});
