@@ -8,7 +8,6 @@ import type {
 
 export interface BlobEntry {
   blob: Blob;
-  modifiedAt: number;
 }
 
 /** Where the blobs live: IndexedDB in the preview, memory in tests. */
@@ -21,7 +20,7 @@ export interface BlobStore {
 }
 
 function describeEntry(path: FilePath, entry: BlobEntry): StoredFile {
-  return {path, sizeBytes: entry.blob.size, modifiedAt: entry.modifiedAt};
+  return {path, sizeBytes: entry.blob.size};
 }
 
 /** A FileService that keeps its files as blobs and transfers them with axios. */
@@ -32,7 +31,7 @@ export function createBlobFiles(
   const axios = createAxios({...httpDefaults, validateStatus: () => true});
 
   async function writeBlob(path: FilePath, blob: Blob) {
-    const entry = {blob, modifiedAt: Date.now()};
+    const entry = {blob};
     (await store.loadEntries()).set(path, entry);
     await store.persistEntry(path, entry);
     return describeEntry(path, entry);
@@ -55,10 +54,6 @@ export function createBlobFiles(
 
     moveFile: async (sourceUri, path) =>
       writeBlob(path, await store.readUri(sourceUri)),
-
-    async writeText(path, text) {
-      await writeBlob(path, new Blob([text]));
-    },
 
     async removePath(path) {
       const nestedPaths = (await listFiles(path)).map(file => file.path);

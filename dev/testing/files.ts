@@ -18,6 +18,9 @@ export function createTestFiles(httpDefaults) {
   return {
     ...files,
     readText: path => entries.get(path).blob.text(),
+    writeText: async (path, text) => {
+      entries.set(path, {blob: new Blob([text])});
+    },
 
     /** Returns what a picker resolves to for a file with this content. */
     createPickedFile({
@@ -28,7 +31,7 @@ export function createTestFiles(httpDefaults) {
     } = {}) {
       const path = `cache/picker/${entries.size}/${fileName}`;
       const blob = new Blob([content], {type: mime});
-      entries.set(path, {blob, modifiedAt: Date.now()});
+      entries.set(path, {blob});
       return {uri: getUri(path), fileName, mime, durationSec};
     },
   };

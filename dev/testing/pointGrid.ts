@@ -4,7 +4,7 @@ import type {CachedPoint} from '../../src/types/point';
 
 export const GRID_ORIGIN = {lat: 52, lng: 5};
 /** About 140 by 220 metres. */
-export const CELL_DEGREES = 0.002;
+const CELL_DEGREES = 0.002;
 const VERTEX_COUNT = 24;
 
 export function buildCachedPoint(

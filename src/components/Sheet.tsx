@@ -1,6 +1,5 @@
 import BottomSheet, {type BottomSheetProps} from '@gorhom/bottom-sheet';
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackButton} from '../hooks/useBackButton';
@@ -39,18 +38,16 @@ export function Sheet({onClose, ...sheetProps}: SheetProps) {
 
 interface SheetHeaderProps {
   title: string;
-  action?: ReactNode;
   onClose(): void;
 }
 
-export function SheetHeader({title, action, onClose}: SheetHeaderProps) {
+export function SheetHeader({title, onClose}: SheetHeaderProps) {
   const styles = useStyles();
   return (
     <View style={styles.header}>
       <AppText role="heading" variant="sheetTitle" style={styles.title}>
         {title}
       </AppText>
-      {action}
       <IconButton
         icon="close"
         accessibilityLabel="Close"

@@ -77,10 +77,6 @@ export function createFormatters({
       : `${formatNumber(bytes / 1_000_000, 1)} MB`;
   }
 
-  function formatDate(timestamp: Timestamp): string {
-    return dateFormat.format(new Date(timestamp));
-  }
-
   /** Lower case, for use inside a sentence: "updated 2 h ago". */
   function formatTimeAgo(timestamp: Timestamp, now = new Date()): string {
     const minuteCount = differenceInMinutes(now, timestamp);
@@ -97,7 +93,7 @@ export function createFormatters({
     if (dayCount < 7) {
       return dayCount <= 1 ? 'yesterday' : `${dayCount} days ago`;
     }
-    return formatDate(timestamp);
+    return dateFormat.format(new Date(timestamp));
   }
 
   return {
@@ -107,7 +103,6 @@ export function createFormatters({
     formatDistance,
     formatSpeed,
     formatFileSize,
-    formatDate,
     formatTimeAgo,
     formatDateTime: (timestamp: Timestamp) =>
       dateTimeFormat.format(new Date(timestamp)),

@@ -33,7 +33,7 @@ export function toMediaItems(input: FieldInput): MediaItem[] {
   return Array.isArray(input) ? input : [];
 }
 
-export function createFieldInput(
+function createFieldInput(
   {type, value}: Pick<PointField, 'type' | 'value'>,
   separator: DecimalSeparator,
 ): FieldInput {

@@ -31,7 +31,7 @@ function findParentAreaId(state: State, userId: string, {geometry}: Point) {
   return smallestArea?.id ?? null;
 }
 
-export function getPointDetail(
+function getPointDetail(
   state: State,
   userId: string,
   pointId: string,

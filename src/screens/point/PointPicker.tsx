@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useState, type ReactElement} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Divider} from '../../components/Card';
@@ -17,19 +17,12 @@ import {canEditPoint} from '../../utils/pointRules';
 
 interface PointPickerProps {
   title: string;
-  /** Shown above the points, for choices that are not one. */
-  listHeader?: ReactElement;
   onPick(point: CachedPoint): void;
   onCancel(): void;
 }
 
 /** A full-screen, searchable list of the points that the user can edit. */
-export function PointPicker({
-  title,
-  listHeader,
-  onPick,
-  onCancel,
-}: PointPickerProps) {
+export function PointPicker({title, onPick, onCancel}: PointPickerProps) {
   const owners = useOwners();
   const padding = useContentPadding();
   const [text, setText] = useState('');
@@ -56,7 +49,6 @@ export function PointPicker({
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={padding}
-        ListHeaderComponent={listHeader}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <EmptyState

@@ -9,7 +9,7 @@ import type {SqlDatabase} from '../device/types/storage';
 import {getUserPath} from '../files/userPaths';
 import {fetchTile} from './fetchTile';
 
-export const TILE_CACHE_LIMIT_BYTES = 500_000_000;
+const TILE_CACHE_LIMIT_BYTES = 500_000_000;
 const TEMPLATE_HASH_RANGE = 1_000_000;
 const PATH_LIST = '(SELECT value FROM json_each(?))';
 

@@ -7,7 +7,7 @@ import {
   wrapLongitude,
 } from './mercator';
 
-export function getPositionBounds(positions: Position[]): Bounds {
+function getPositionBounds(positions: Position[]): Bounds {
   let west = Infinity;
   let south = Infinity;
   let east = -Infinity;

@@ -8,6 +8,12 @@ jest.mock('expo-sharing', () => ({shareAsync: jest.fn()}));
 const PATH = 'documents/users/1/Soil report.txt';
 const DOWNLOAD = {url: 'https://api.example/media/1', path: PATH};
 
+function writeText(path, text) {
+  const file = new File(nativeFiles.getUri(path));
+  file.parentDirectory.create({intermediates: true, idempotent: true});
+  file.write(text);
+}
+
 /** Writes part of a body, as Android does, and then ends with `error` if there is one. */
 function mockDownload(error) {
   jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_, file) => {
@@ -21,8 +27,8 @@ function mockDownload(error) {
 beforeEach(() => nativeFiles.removePath('documents/users'));
 
 test('a moved file replaces the destination and is listed', async () => {
-  await nativeFiles.writeText(PATH, 'old');
-  await nativeFiles.writeText('cache/picked.txt', 'newer');
+  writeText(PATH, 'old');
+  writeText('cache/picked.txt', 'newer');
 
   await nativeFiles.moveFile(nativeFiles.getUri('cache/picked.txt'), PATH);
 

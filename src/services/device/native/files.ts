@@ -19,7 +19,7 @@ function getUri(path: DirectoryPath): string {
 }
 
 function describeFile(path: FilePath, file: File): StoredFile {
-  return {path, sizeBytes: file.size, modifiedAt: file.lastModified ?? 0};
+  return {path, sizeBytes: file.size};
 }
 
 function collectFiles(path: DirectoryPath, directory: Directory): StoredFile[] {
@@ -63,10 +63,6 @@ export const nativeFiles: FileService = {
   async listFiles(directoryPath) {
     const directory = new Directory(getUri(directoryPath));
     return directory.exists ? collectFiles(directoryPath, directory) : [];
-  },
-
-  async writeText(path, text) {
-    prepareDestination(path).write(text);
   },
 
   async downloadFile({url, path, headers, signal, onProgress}) {

@@ -10,8 +10,6 @@ export type DirectoryPath = RootDirectory | FilePath;
 export interface StoredFile {
   path: FilePath;
   sizeBytes: number;
-  /** Milliseconds since the epoch. */
-  modifiedAt: number;
 }
 
 export interface TransferOptions {
@@ -40,7 +38,6 @@ export interface FileService {
   listFiles(directoryPath: DirectoryPath): Promise<StoredFile[]>;
   /** Moves a temporary file, such as a picker's result, to `path`. */
   moveFile(sourceUri: string, path: FilePath): Promise<StoredFile>;
-  writeText(path: FilePath, text: string): Promise<void>;
   /** Removes a file or a whole directory, if it exists. */
   removePath(path: FilePath): Promise<void>;
   /**
