@@ -9,6 +9,8 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('expo-sqlite', () => ({openDatabaseAsync: jest.fn()}));
 
+beforeEach(() => jest.clearAllMocks());
+
 test('secure items stay readable while the phone is locked', async () => {
   await nativeSecureStorage.setItem('session', '{}');
 
@@ -28,4 +30,14 @@ test('SQL values are bound as parameters', async () => {
     'DELETE FROM drafts WHERE id = ?',
     ["it's"],
   );
+});
+
+test('each database file is opened once in a process', async () => {
+  openDatabaseAsync.mockResolvedValue({execAsync: jest.fn()});
+
+  await nativeSqlite.openConnection('first.db');
+  await nativeSqlite.openConnection('second.db');
+  await nativeSqlite.openConnection('first.db');
+
+  expect(openDatabaseAsync.mock.calls).toEqual([['first.db'], ['second.db']]);
 });
