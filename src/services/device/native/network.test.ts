@@ -3,6 +3,7 @@ import {nativeNetwork} from './network';
 
 jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
+  configure: jest.fn(),
 }));
 
 test.each([
@@ -16,4 +17,10 @@ test.each([
   nativeNetwork.subscribe(listener);
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test("the library's reachability requests are disabled", () => {
+  const [{reachabilityShouldRun}] = NetInfo.configure.mock.lastCall;
+
+  expect(reachabilityShouldRun()).toBe(false);
 });
