@@ -1,3 +1,4 @@
+import {useKeepAwake} from 'expo-keep-awake';
 import {View} from 'react-native';
 import {radius} from '../styles/theme';
 import {createThemedStyles} from '../styles/themeContext';
@@ -8,7 +9,9 @@ interface ProgressBarProps {
   fraction: number;
 }
 
+/** Keeps the screen on while shown: iOS suspends compression and transfers when the phone locks. */
 export function ProgressBar({accessibilityLabel, fraction}: ProgressBarProps) {
+  useKeepAwake(undefined, {suppressDeactivateWarnings: true});
   const styles = useStyles();
   const percent = Math.round(fraction * 100);
   return (
