@@ -1,11 +1,13 @@
-import {useRef, useState, type ComponentType} from 'react';
+import {useRef, useState, type ComponentType, type ReactNode} from 'react';
 import {View, type LayoutRectangle} from 'react-native';
 import {
   Menu,
   MenuOptions,
+  MenuProvider,
   MenuTrigger,
   renderers,
 } from 'react-native-popup-menu';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackButton} from '../hooks/useBackButton';
 import {radius, shadows, spacing} from '../styles/theme';
 import {createThemedStyles} from '../styles/themeContext';
@@ -39,6 +41,20 @@ function AnchoredPopup({anchor, layouts, ...props}: AnchoredPopupProps) {
       {...props}
       layouts={anchor ? {...layouts, triggerLayout: anchor} : layouts}
     />
+  );
+}
+
+/** Shows the open menu over `children`, clear of the system bars. */
+export function OverflowMenuProvider({children}: {children: ReactNode}) {
+  const {top, bottom} = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: top + spacing.sm,
+    paddingBottom: bottom + spacing.sm,
+  };
+  return (
+    <MenuProvider skipInstanceCheck customStyles={{safeArea}}>
+      {children}
+    </MenuProvider>
   );
 }
 

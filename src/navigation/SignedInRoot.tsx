@@ -1,8 +1,8 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
-import {MenuProvider} from 'react-native-popup-menu';
 import {DialogProvider} from '../components/DialogProvider';
+import {OverflowMenuProvider} from '../components/OverflowMenu';
 import {AccountContext, useAccountRefresh} from '../hooks/useAccount';
 import {useLiveUpdates} from '../hooks/useLiveUpdates';
 import {useRuntime} from '../hooks/useRuntime';
@@ -38,7 +38,7 @@ export function SignedInRoot({account}: {account: Account}) {
         <QueryClientProvider client={workspace.queries.client}>
           <ServerUpdates />
           <DialogProvider>
-            <MenuProvider skipInstanceCheck>
+            <OverflowMenuProvider>
               {account.displayName === null ? (
                 <ProfileSetupScreen />
               ) : (
@@ -46,7 +46,7 @@ export function SignedInRoot({account}: {account: Account}) {
                   <AppNavigator />
                 </ThemedNavigationContainer>
               )}
-            </MenuProvider>
+            </OverflowMenuProvider>
           </DialogProvider>
         </QueryClientProvider>
       </AccountContext>
