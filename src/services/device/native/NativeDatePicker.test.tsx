@@ -57,3 +57,11 @@ test('returns the local calendar date to the latest callback', () => {
 
   expect(onPick).toHaveBeenCalledWith('2026-10-20');
 });
+
+if (Platform.OS === 'ios') {
+  test('centres the fixed-width calendar in its dialog', () => {
+    render(createPicker());
+
+    expect(getPickerProps().style).toMatchObject({alignSelf: 'center'});
+  });
+}

@@ -2,7 +2,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {Platform} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Dialog} from '../../../components/Dialog';
 import {useTheme} from '../../../styles/themeContext';
@@ -42,6 +42,7 @@ function IosDatePicker({
         accentColor={colors.primary}
         themeVariant={isDark ? 'dark' : 'light'}
         onValueChange={(_event, picked) => setDate(picked)}
+        style={styles.calendar}
       />
       <Button label="Done" onPress={() => onPick(toCalendarDate(date))} />
       <Button label="Cancel" variant="text" onPress={onCancel} />
@@ -51,3 +52,8 @@ function IosDatePicker({
 
 export const NativeDatePicker =
   Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
+
+const styles = StyleSheet.create({
+  // Its width is fixed, and on a narrow phone it needs the dialog's padding on both sides.
+  calendar: {alignSelf: 'center'},
+});
