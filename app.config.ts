@@ -106,6 +106,7 @@ const config: ExpoConfig = {
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './src/assets/brand/notificationIcon.png',
       },
     ],
     ['expo-secure-store', {faceIDPermission: false}],

@@ -51,6 +51,12 @@ describe('Android', () => {
     );
   });
 
+  test("has an icon for the tracking service's notification", () => {
+    expect(readOutput(MANIFEST)).toContain(
+      'android:name="expo.modules.location.foreground_service_icon"',
+    );
+  });
+
   test('opens hedgerow:// links', () => {
     expect(readOutput(MANIFEST)).toContain('android:scheme="hedgerow"');
   });
