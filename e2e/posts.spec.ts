@@ -4,7 +4,7 @@ import {expect, server, test} from './support/fixtures';
 import {getButton, getTextbox} from './support/pointScreens';
 import {addPictures, chooseNewSpot, openFeed} from './support/postScreens';
 
-test('acceptance 1: a photo posted on a new spot makes a marker and a feed entry', async ({
+test('acceptance check 1: a photo posted on a new spot makes a marker and a feed entry', async ({
   openApp,
 }) => {
   const user = await createUser(server, 'Oak Farm');
@@ -32,7 +32,7 @@ test('acceptance 1: a photo posted on a new spot makes a marker and a feed entry
   expect(points).toMatchObject([{geometry: {coordinates: [4.97, 52.41]}}]);
 });
 
-test("acceptance 12: a viewer's like and comment reach the author", async ({
+test("acceptance check 12: a viewer's like and comment reach the author", async ({
   openApp,
 }) => {
   const author = await createUser(server, 'Oak Farm');

@@ -12,7 +12,7 @@ test.beforeEach(async ({openApp}) => {
   await page.getByRole('button', {name: 'Search points and places'}).click();
 });
 
-test('check 9: choosing a town moves the map there, with a search marker', async () => {
+test('acceptance check 9: choosing a town moves the map there, with a search marker', async () => {
   await page.getByRole('tab', {name: 'Places'}).click();
   await page.getByRole('textbox', {name: 'Search places'}).fill('München');
   await page.getByRole('button', {name: 'Munich Bavaria, Germany'}).click();

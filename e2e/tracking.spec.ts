@@ -10,7 +10,7 @@ import {
   startTracking,
 } from './support/tracking';
 
-test('acceptance 10: a walk of about 100 m is logged with its route', async ({
+test('acceptance check 10: a walk of about 100 m is logged with its route', async ({
   openApp,
 }) => {
   const user = await createUser(server, 'Oak Farm');
@@ -33,7 +33,7 @@ test('acceptance 10: a walk of about 100 m is logged with its route', async ({
   expect(track.distanceM).toBeCloseTo(100, -1);
 });
 
-test('acceptance 11: with location denied, Track links to the settings and creates no log', async ({
+test('acceptance check 11: with location denied, Track links to the settings and creates no log', async ({
   openApp,
 }) => {
   const user = await createUser(server, 'Oak Farm');

@@ -47,7 +47,7 @@ def get_base_url(settings: DevelopmentSettings) -> str:
     return f"http://127.0.0.1:{settings.api_port}"
 
 
-def point_settings_at_stand_ins(settings: DevelopmentSettings, smtp_port: int) -> None:
+def configure_stand_ins(settings: DevelopmentSettings, smtp_port: int) -> None:
     """Set the variables, which the worker inherits, of each service that is not configured."""
     if "smtp_host" not in settings.model_fields_set:
         os.environ.update(SMTP_PORT=str(smtp_port), SMTP_SECURITY="none")
@@ -79,7 +79,7 @@ async def run_servers(has_worker: bool) -> None:
     mail_sink = MailSink()
     smtp_server = await mail_sink.start_server()
     smtp_port = smtp_server.sockets[0].getsockname()[1]
-    point_settings_at_stand_ins(load_settings(DevelopmentSettings), smtp_port)
+    configure_stand_ins(load_settings(DevelopmentSettings), smtp_port)
     settings = load_settings(DevelopmentSettings)
     config = uvicorn.Config(
         create_development_app(settings, mail_sink),

@@ -16,6 +16,7 @@ import {
 } from '../support/network';
 import {getButton, getTextbox, openPointEditor} from '../support/pointScreens';
 import {addPictures, chooseNewSpot} from '../support/postScreens';
+import {setLocationMode} from '../support/tracking';
 
 /** Opens the app of an editor who stands in the owner's area. */
 async function openEditorApp(openApp) {
@@ -30,10 +31,6 @@ async function openEditorApp(openApp) {
   const page = await openApp(editor);
   await page.getByRole('img', {name: 'Long Meadow'}).waitFor();
   return {owner, area, page};
-}
-
-function setLocationMode(page, mode) {
-  return page.evaluate(value => window.previewLocation.setMode(value), mode);
 }
 
 async function fillPost(page) {

@@ -1,6 +1,4 @@
-import type {ReactNode} from 'react';
-import {View} from 'react-native';
-import {radius, sizes, spacing} from '../styles/theme';
+import {radius, sizes} from '../styles/theme';
 import {createThemedStyles} from '../styles/themeContext';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -32,11 +30,6 @@ export function Chip({label, icon, isSelected, onPress}: ChipProps) {
   );
 }
 
-/** Lays out chips, badges or pill buttons in lines that wrap. */
-export function WrappingRow({children}: {children: ReactNode}) {
-  return <View style={useStyles().row}>{children}</View>;
-}
-
 const useStyles = createThemedStyles(colors => ({
   chip: {
     flexDirection: 'row',
@@ -50,11 +43,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   selected: {backgroundColor: colors.primary},
   label: {flexShrink: 1},
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
 }));

@@ -56,7 +56,7 @@ export function DialogProvider({children}: {children: ReactNode}) {
   const cancelDialog = () => dialog?.close(null);
   useBackButton(dialog !== undefined, cancelDialog);
 
-  // A mutation that awaits an answer would stay pending, and its cache would poll it for ever.
+  // A mutation that awaits an answer would stay pending, and its cache would poll it indefinitely.
   const cancelAllDialogs = useEffectEvent(() =>
     queue.forEach(open => open.close(null)),
   );

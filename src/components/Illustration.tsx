@@ -6,7 +6,7 @@ import {Icon, type IconName} from './Icon';
 
 const WIDTH = 184;
 const HEIGHT = 120;
-const HEDGE_CENTRES = [
+const HEDGE_CENTERS = [
   [14, 73],
   [25, 69],
   [36, 69],
@@ -23,7 +23,7 @@ export function Illustration({icon}: {icon: IconName}) {
       <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
         <Rect width={WIDTH} height={HEIGHT} fill={colors.surfaceMuted} />
         <Circle cx={150} cy={28} r={12} fill={colors.warning} opacity={0.6} />
-        {HEDGE_CENTRES.map(([x, y]) => (
+        {HEDGE_CENTERS.map(([x, y]) => (
           <Circle key={x} cx={x} cy={y} r={8} fill={colors.accent} />
         ))}
         <Path

@@ -35,7 +35,7 @@ function useAlwaysPermissionOffer(): () => Promise<void> {
 
 /**
  * Starts a track, or resumes the paused one, once the user allows precise location.
- * It waits for no fix: Android refuses to start after the phone is pocketed.
+ * It waits for no fix: Android refuses to start the task from the background.
  */
 export function useStartTracking() {
   const {recorder, localTracks} = useWorkspace().tracking;

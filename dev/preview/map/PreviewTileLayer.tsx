@@ -6,7 +6,7 @@ import {previewFiles} from '../files';
 import {useLayer} from './leafletContext';
 
 const FILE_PREFIX = 'file:///';
-/** Lifts the app's negative z-indexes above the tile pane's floor. */
+/** Added to the app's negative z-indexes, to make them positive in the tile pane. */
 const Z_INDEX_OFFSET = 1000;
 
 /** Reads a file template from the preview's file store. */

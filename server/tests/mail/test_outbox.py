@@ -32,11 +32,11 @@ def test_parallel_and_repeated_runs_send_each_mail_once(user, resources, mailbox
 def test_mail_that_is_sent_again_keeps_its_message_id(user, resources, monkeypatch):
     message_ids = []
 
-    async def lose_the_reply(message, **options):
+    async def send_without_reply(message, **options):
         message_ids.append(message["Message-ID"])
         raise aiosmtplib.SMTPServerDisconnected("Connection lost")
 
-    monkeypatch.setattr(aiosmtplib, "send", lose_the_reply)
+    monkeypatch.setattr(aiosmtplib, "send", send_without_reply)
     request_mail(user)
 
     send_pending_mail(resources)

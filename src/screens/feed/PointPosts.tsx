@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {ErrorBanner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {SkeletonRows} from '../../components/Skeleton';
 import {usePointPosts} from '../../hooks/usePosts';
 import {spacing} from '../../styles/theme';
 import type {CachedPoint} from '../../types/point';
 import {canEditPoint} from '../../utils/pointRules';
+import {PagedTabFooter} from '../point/sheet/PagedTabFooter';
 import {TabMessage} from '../point/sheet/TabMessage';
 import {PostRow} from './PostRow';
 
@@ -32,22 +31,11 @@ export function PointPosts({point}: {point: CachedPoint}) {
           onPress={() => navigation.navigate('PostDetail', {postId: post.id})}
         />
       ))}
-      <View style={styles.footer}>
-        <ErrorBanner error={query.error} onRetry={query.refetch} />
-        {query.hasNextPage && (
-          <Button
-            label="Show earlier posts"
-            variant="outline"
-            isBusy={query.isFetchingNextPage}
-            onPress={query.fetchNextPage}
-          />
-        )}
-      </View>
+      <PagedTabFooter query={query} nextPageLabel="Show earlier posts" />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   list: {paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
-  footer: {gap: spacing.md, paddingTop: spacing.lg},
 });

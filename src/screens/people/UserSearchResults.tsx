@@ -16,12 +16,12 @@ import {IncomingRequestRow, OutgoingRequestRow} from './FriendRequests';
 
 const SEARCH_DELAY_MS = 250;
 
-interface ResultRowProps {
+interface UserResultRowProps {
   user: Schemas['UserSearchResult'];
   friendships: FriendshipGroups;
 }
 
-function ResultRow({user, friendships}: ResultRowProps) {
+function UserResultRow({user, friendships}: UserResultRowProps) {
   const {mutate, isPending} = useSendFriendRequest(user.id);
   const incoming = findByUserId(friendships.incoming, user.id);
   const outgoing = findByUserId(friendships.outgoing, user.id);
@@ -72,7 +72,11 @@ export function UserSearchResults({name, friendships}: UserSearchResultsProps) {
                 : undefined
             }>
             {items.map(user => (
-              <ResultRow key={user.id} user={user} friendships={friendships} />
+              <UserResultRow
+                key={user.id}
+                user={user}
+                friendships={friendships}
+              />
             ))}
           </RowGroup>
         ) : (

@@ -5,6 +5,7 @@ import {Button} from '../../components/Button';
 import {Divider} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
+import {POINT_ICONS} from '../../components/pointIcons';
 import {Screen, useContentPadding} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
 import {SearchField} from '../../components/SearchField';
@@ -64,7 +65,7 @@ export function PointPicker({title, onPick, onCancel}: PointPickerProps) {
               owners.find(owner => owner.id === point.ownerId)?.displayName ??
               undefined
             }
-            icon={point.kind === 'area' ? 'pentagon' : 'place'}
+            icon={POINT_ICONS[point.kind]}
             onPress={() => onPick(point)}
           />
         )}

@@ -1,18 +1,11 @@
+import {POINT_ICONS} from '../../components/pointIcons';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useShowPoint} from '../../hooks/useMap';
 import type {PointField} from '../../types/api';
 import type {CachedOwner, CachedPoint} from '../../types/point';
-import type {Formatters} from '../../utils/formatting';
 import {OwnerSwatch} from '../map/OwnerSwatch';
+import {formatFieldValue} from '../point/fields/fieldTypes';
 import {ResultRow} from './ResultRow';
-
-function formatValue({type, value}: PointField, formatters: Formatters) {
-  const text = String(value);
-  if (type === 'date') {
-    return formatters.formatCalendarDate(text);
-  }
-  return type === 'number' ? formatters.formatDecimal(text) : text;
-}
 
 interface PointResultRowProps {
   query: string;
@@ -41,12 +34,15 @@ export function PointResultRow({
       title={point.name}
       subtitle={details.filter(Boolean).join(' · ')}
       field={
-        field && {label: field.label, value: formatValue(field, formatters)}
+        field && {
+          label: field.label,
+          value: formatFieldValue(field, formatters),
+        }
       }
       leading={
         <OwnerSwatch
           color={owner?.color ?? 'green'}
-          icon={point.kind === 'area' ? 'pentagon' : 'place'}
+          icon={POINT_ICONS[point.kind]}
         />
       }
       onPress={() => showPoint(point.id)}

@@ -29,10 +29,10 @@ export function UploadStep(props: UploadStepProps) {
   if (sizeBytes === 0 || sizeBytes > MAX_FILE_BYTES) {
     return <FailureStep code={sizeBytes === 0 ? 'empty' : 'too_large'} />;
   }
-  return <UploadProgress {...props} />;
+  return <ImportUpload {...props} />;
 }
 
-function UploadProgress({importId, file, onUploaded}: UploadStepProps) {
+function ImportUpload({importId, file, onUploaded}: UploadStepProps) {
   const navigation = useNavigation();
   const {formatFileSize} = useFormatters();
   const {fraction, error, isSuccess, retryUpload} = useImportUpload(

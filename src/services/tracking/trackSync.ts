@@ -27,7 +27,7 @@ function needsUpload({isDeleted, recording, uploadedCount}: LocalTrack) {
   );
 }
 
-/** Keeps the phone's tracks and the server's in step, one exchange at a time. */
+/** Synchronises the phone's tracks with the server's, one operation at a time. */
 export class TrackSync {
   readonly store = createStore<UploadState>(() => ({
     uploadingTrackId: null,

@@ -165,7 +165,7 @@ describe('resolveTap', () => {
   const spot = buildSpot('trough');
   const area = buildArea('field', [buildRing(CENTER, 0.002)]);
 
-  test('prefers a spot within a thumb of the tap to the area under it', () => {
+  test('prefers a spot within the tap radius to the area under it', () => {
     expect(tapAt([area, spot], {right: 20, down: 0}).points).toEqual([spot]);
     expect(tapAt([area, spot], {right: 30, down: 0}).points).toEqual([area]);
   });

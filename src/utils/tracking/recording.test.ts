@@ -86,7 +86,7 @@ test('a saved track stays saved', () => {
   expect(pauseRecording(saved, 'user', 2000)).toBe(saved);
 });
 
-test("a track pauses for good at the server's point limit", () => {
+test("a track pauses permanently at the server's point limit", () => {
   const pointCount = MAX_TRACK_POINT_COUNT - 2;
 
   const {recording, points} = walk({...startRecording(0), pointCount}, 0);

@@ -14,8 +14,8 @@ from hedgerow.imports.schemas import CoordinateSystem
 Position = tuple[float, float]
 
 MAX_RESULT_COUNT = 30
-# Placing a position costs about half a millisecond for each system.
-MAX_PLACED_COUNT = 1500
+# Unprojecting a position costs about half a millisecond for each system.
+MAX_UNPROJECTED_COUNT = 1500
 REGION_END_PATTERN = re.compile(r"[:;,]|\. | onshore| including")
 # Systems in current use for land parcels. They are offered without a query, and rank first.
 COMMON_CODES = (
@@ -38,9 +38,9 @@ def search_coordinate_systems(query: str, x: float, y: float) -> list[Coordinate
             code=f"EPSG:{info.code}",
             name=info.name,
             region=_shorten_region(_get_region_name(info)),
-            position=_place_position(info, x, y),
+            position=_unproject_position(info, x, y),
         )
-        for info in matches[:MAX_PLACED_COUNT]
+        for info in matches[:MAX_UNPROJECTED_COUNT]
     ]
     fitting_systems = [system for system in systems if system.position]
     other_systems = [system for system in systems if not system.position] if words else []
@@ -68,7 +68,7 @@ def _shorten_region(region: str) -> str:
     return ", ".join([first, *(part for part in others[:1] if part[:1].isupper())])
 
 
-def _place_position(info: CRSInfo, x: float, y: float) -> Position | None:
+def _unproject_position(info: CRSInfo, x: float, y: float) -> Position | None:
     """Return the longitude and latitude, without the datum shift, if they are in the region."""
     longitude, latitude = x, y
     if info.type == PJType.PROJECTED_CRS:

@@ -23,7 +23,7 @@ LEASE_DURATION = timedelta(minutes=5)
 
 
 def build_pending_condition() -> ColumnElement[bool]:
-    """Match the imports whose job no living worker has taken."""
+    """Match the imports whose job no running worker has taken."""
     expiry = get_current_time() - LEASE_DURATION
     return and_(
         ImportRecord.status == ImportStatus.PROCESSING,

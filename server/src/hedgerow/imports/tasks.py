@@ -17,7 +17,7 @@ from hedgerow.imports.schemas import UNFINISHED_STATUSES, FailureCode, ImportRep
 
 logger = logging.getLogger(__name__)
 
-# A job that kills its worker is not tried for ever.
+# A job that kills its worker is not retried indefinitely.
 MAX_ATTEMPT_COUNT = 3
 UNCOMMITTED_LIFETIME = timedelta(hours=24)
 # A new file exists shortly before its row is committed.

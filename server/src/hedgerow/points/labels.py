@@ -12,7 +12,7 @@ def shorten_text(text: str, max_length: int) -> str:
 
 
 class LabelSet:
-    """Hands out labels that are unique ignoring case and at most `max_length` long."""
+    """Allocates labels that are unique ignoring case and at most `max_length` long."""
 
     def __init__(self, max_length: int) -> None:
         self._max_length = max_length

@@ -16,7 +16,7 @@ class SsoIdentityRecord(Base):
 
 
 class SsoAttemptRecord(Base):
-    """One trip to the provider, from the app's request until the app redeems its one-time code."""
+    """One sign-on attempt, from the app's request until the app redeems its one-time code."""
 
     __tablename__ = "sso_attempts"
 

@@ -3,6 +3,7 @@ import {RowGroup} from '../../../components/Card';
 import {ChoiceRow} from '../../../components/ChoiceRow';
 import {FieldError} from '../../../components/FieldFrame';
 import {ListRow} from '../../../components/ListRow';
+import {POINT_ICONS} from '../../../components/pointIcons';
 import {Toggle} from '../../../components/Toggle';
 import {useOwner} from '../../../hooks/usePoints';
 import type {PostTargetChoice} from '../../../hooks/usePostTarget';
@@ -43,7 +44,7 @@ export function TargetChoice({
           <ChoiceRow
             role="radio"
             isChecked
-            icon={point.kind === 'area' ? 'pentagon' : 'place'}
+            icon={POINT_ICONS[point.kind]}
             title={point.name}
             subtitle={[capitalizeText(point.kind), pointOwner?.displayName]
               .filter(Boolean)

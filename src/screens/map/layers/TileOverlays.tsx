@@ -7,7 +7,7 @@ import type {TileLayer} from '../../../types/tiles';
 import {parseTileTemplate} from '../../../utils/tiles/tileTemplate';
 
 /** Draws from the tile server, or from the cached files when offline or when it fails. */
-function TileOverlay({layer, zIndex}: {layer: TileLayer; zIndex: number}) {
+function LayerOverlay({layer, zIndex}: {layer: TileLayer; zIndex: number}) {
   const {mapOverlays} = useDevice();
   const {tileCache} = useWorkspace();
   const isOnline = useIsOnline();
@@ -33,7 +33,7 @@ export function TileOverlays() {
   return useTileLayers().map(
     (layer, index) =>
       layer.isVisible && (
-        <TileOverlay key={layer.id} layer={layer} zIndex={-1 - index} />
+        <LayerOverlay key={layer.id} layer={layer} zIndex={-1 - index} />
       ),
   );
 }

@@ -1,11 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {ErrorBanner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
 import {SkeletonRows} from '../../../components/Skeleton';
 import {usePointHistory} from '../../../hooks/usePointHistory';
 import {spacing} from '../../../styles/theme';
 import type {CachedPoint} from '../../../types/point';
 import {findCurrentLabel} from '../../../utils/pointHistory';
+import {PagedTabFooter} from '../sheet/PagedTabFooter';
 import {ChangeRow} from './ChangeRow';
 
 export function PointHistory({point}: {point: CachedPoint}) {
@@ -21,22 +20,11 @@ export function PointHistory({point}: {point: CachedPoint}) {
           currentLabel={findCurrentLabel(change, history.data)}
         />
       ))}
-      <View style={styles.footer}>
-        <ErrorBanner error={history.error} onRetry={history.refetch} />
-        {history.hasNextPage && (
-          <Button
-            label="Show earlier changes"
-            variant="outline"
-            isBusy={history.isFetchingNextPage}
-            onPress={history.fetchNextPage}
-          />
-        )}
-      </View>
+      <PagedTabFooter query={history} nextPageLabel="Show earlier changes" />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   list: {paddingHorizontal: spacing.lg},
-  footer: {gap: spacing.md, paddingTop: spacing.lg},
 });

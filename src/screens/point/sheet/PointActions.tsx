@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
-import {WrappingRow} from '../../../components/Chip';
+import {WrappingRow} from '../../../components/WrappingRow';
 import {useHasDraft} from '../../../hooks/useDrafts';
 import {spacing} from '../../../styles/theme';
 import type {CachedPoint} from '../../../types/point';

@@ -1,6 +1,6 @@
 import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
-import {WrappingRow} from '../../../components/Chip';
+import {WrappingRow} from '../../../components/WrappingRow';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useOwner, useParentArea} from '../../../hooks/usePoints';
 import type {CachedPoint} from '../../../types/point';

@@ -49,7 +49,7 @@ def _list_members(archive: ZipFile) -> Members:
         for member in archive.infolist()
         if not member.is_dir()
     }
-    # macOS adds a binary `._name` twin for each file.
+    # macOS adds a binary `._name` metadata file for each file.
     return {name: member for name, member in members.items() if not name.name.startswith("._")}
 
 
