@@ -77,6 +77,11 @@ def upload_document(user):
     return read_json(send_upload(user, b"%PDF-1.7 soil report", "report.pdf"))
 
 
+def upload_and_download(user, content):
+    media = read_json(send_upload(user, content, kind="file"))
+    return user.get(f"/media/{media['id']}").content
+
+
 def download_image(user, path):
     response = user.get(path)
     assert response.status_code == 200, response.text

@@ -1,3 +1,5 @@
+import struct
+
 import pytest
 from PIL import Image
 
@@ -6,6 +8,7 @@ from tests.media.samples import (
     LOCATION_TAG,
     build_photo,
     download_image,
+    draw_picture,
     encode_image,
     find_marked_corner,
     send_upload,
@@ -79,6 +82,17 @@ def test_truncated_photo_is_refused(user, list_stored_files, image_format):
 
     assert read_field_errors(response) == {"file": "This photo is damaged or incomplete."}
     assert list_stored_files() == []
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning")
+@pytest.mark.parametrize("kind", ["image", "file"])
+def test_photo_with_an_unreadable_orientation_is_refused(user, kind):
+    # One EXIF entry: the orientation, as 3 values that lie beyond the data.
+    exif = b"Exif\0\0MM\0*" + struct.pack(">IHHHIII", 8, 1, 0x112, 3, 3, 0x60000, 0)
+
+    response = send_upload(user, encode_image(draw_picture(), "PNG", exif=exif), kind=kind)
+
+    assert read_field_errors(response) == {"file": "This photo is damaged or incomplete."}
 
 
 def test_truncated_tiled_heic_is_refused(user):

@@ -4,8 +4,14 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image, ImageSequence
 
-from tests.factories import read_field_errors, read_json
-from tests.media.samples import LOCATION_TAG, draw_picture, encode_image, send_upload
+from tests.factories import read_field_errors
+from tests.media.samples import (
+    LOCATION_TAG,
+    draw_picture,
+    encode_image,
+    send_upload,
+    upload_and_download,
+)
 
 XMP = f"<x:xmpmeta><rdf:RDF>{LOCATION_TAG}</rdf:RDF></x:xmpmeta>".encode()
 GEOTIFF_TIE_POINT_TAG = 33922
@@ -19,11 +25,6 @@ def build_tiff(picture, **options):
         GEOTIFF_TIE_POINT_TAG: TIE_POINT,
     }
     return encode_image(picture, "TIFF", tiffinfo=tags, **options)
-
-
-def upload_and_download(user, content):
-    media = read_json(send_upload(user, content, kind="file"))
-    return user.get(f"/media/{media['id']}").content
 
 
 @pytest.mark.parametrize(
@@ -45,6 +46,12 @@ def test_tiff_loses_its_location_and_keeps_its_pixels_and_georeferencing(user, p
     assert image.getexif().get_ifd(ExifTags.IFD.GPSInfo) == {}
     assert image.tag_v2[GEOTIFF_TIE_POINT_TAG] == TIE_POINT
     assert image.tobytes() == picture.tobytes()
+
+
+def test_olympus_raw_photo_loses_its_location(user):
+    content = b"IIRO" + build_tiff(draw_picture())[4:]
+
+    assert LOCATION_TAG.encode() not in upload_and_download(user, content)
 
 
 @pytest.mark.parametrize(

@@ -5,12 +5,20 @@ import pytest
 
 from tests.factories import read_field_errors, read_json
 from tests.media.samples import (
+    LOCATION_TAG,
     build_video,
     download_image,
+    draw_picture,
     find_marked_corner,
     send_upload,
+    upload_and_download,
     upload_video,
 )
+
+
+def decode_first_frame(content):
+    with av.open(BytesIO(content)) as video:
+        return next(video.decode(video=0)).to_image()
 
 
 def download_video(user, media):
@@ -35,6 +43,49 @@ def test_video_keeps_its_frames_and_loses_its_location(user, container, codec, e
     with download_video(user, media) as video:
         assert "location" not in str(video.metadata).lower()
         assert len(list(video.decode(video=0))) == 3
+
+
+def build_video_with_two_sound_tracks(container):
+    output = BytesIO()
+    with av.open(output, "w", container) as video:
+        video.metadata["comment"] = LOCATION_TAG
+        picture = video.add_stream("libx264", rate=1, width=64, height=32)
+        sounds = [video.add_stream("aac", rate=8000) for _ in range(2)]
+        silence = av.AudioFrame("s16", "stereo", 1024)
+        silence.sample_rate = 8000
+        for _ in range(5):
+            video.mux(picture.encode(av.VideoFrame.from_image(draw_picture())))
+        video.mux(picture.encode())
+        for sound in sounds:
+            video.mux(sound.encode(silence) + sound.encode())
+    return output.getvalue()
+
+
+@pytest.mark.parametrize("container", ["matroska", "avi", "mp4"])
+def test_video_file_keeps_its_frames_and_sound_and_loses_its_location(user, container):
+    content = build_video_with_two_sound_tracks(container)
+    assert LOCATION_TAG.encode() in content
+
+    served_content = upload_and_download(user, content)
+
+    assert LOCATION_TAG.encode() not in served_content
+    with av.open(BytesIO(served_content)) as video:
+        assert (len(list(video.decode(video=0))), len(video.streams.audio)) == (5, 2)
+
+
+def test_uncompressed_avi_keeps_its_pixels(user):
+    content = build_video("avi", codec="rawvideo")
+
+    served_content = upload_and_download(user, content)
+
+    assert decode_first_frame(served_content) == decode_first_frame(content)
+
+
+@pytest.mark.parametrize("container", ["matroska", "avi"])
+def test_container_that_phones_cannot_play_is_not_a_video(user, container):
+    response = send_upload(user, build_video(container), kind="video")
+
+    assert "Use MP4, MOV or WebM" in read_field_errors(response)["file"]
 
 
 @pytest.mark.parametrize(
@@ -94,6 +145,15 @@ def test_video_without_its_last_bytes_is_refused(user):
     content = user.get(f"/media/{upload_video(user)['id']}").content
 
     response = send_upload(user, content[:-5])
+
+    assert read_field_errors(response) == {"file": "This video is damaged or incomplete."}
+
+
+def test_video_without_frames_is_refused(user):
+    # FFmpeg skips a box of an unknown type, here the picture's table of sample sizes.
+    content = build_video_with_two_sound_tracks("mp4").replace(b"stsz", b"free", 1)
+
+    response = send_upload(user, content)
 
     assert read_field_errors(response) == {"file": "This video is damaged or incomplete."}
 

@@ -4,7 +4,18 @@ import os
 from pathlib import Path
 
 from hedgerow.core.uploads import Upload, check_upload_size
-from hedgerow.media.formats import BINARY, GIF, TIFF, Content, detect_format
+from hedgerow.media.chunks import copy_png, copy_webp
+from hedgerow.media.formats import (
+    GIF,
+    JPEG,
+    PNG,
+    TIFF,
+    WEBP,
+    Content,
+    StoredFormat,
+    detect_format,
+    is_image_sequence,
+)
 from hedgerow.media.images import convert_image
 from hedgerow.media.limits import MAX_BYTES, MAX_DURATION_SEC, RejectedFileError
 from hedgerow.media.location_tags import erase_tiff_gps, erase_xmp
@@ -27,17 +38,12 @@ def convert_upload(
     stored_format = detect_format(upload.path)
     check_upload_size(upload.size_bytes, MAX_BYTES[declared_kind or stored_format.kind])
 
-    content: Content | None = Content(stored_format)
-    if stored_format == TIFF:
-        erase_tiff_gps(upload.path)
-        erase_xmp(upload.path)
-    elif stored_format == GIF and declared_kind == MediaKind.FILE:
-        erase_xmp(upload.path)  # Conversion would drop the animation.
+    if MediaKind.FILE in (declared_kind, stored_format.kind):
+        content = _convert_file(upload.path, output_path, stored_format)
     elif stored_format.kind == MediaKind.IMAGE:
         content = convert_image(upload.path, output_path, stored_format)
-    elif stored_format.kind == MediaKind.VIDEO:
-        content = convert_video(upload.path, output_path, stored_format)
-    content = content or Content(BINARY)
+    else:
+        content = convert_video(upload.path, output_path, stored_format, keeps_all_sound=False)
 
     kind = declared_kind or content.format.kind
     _check_content(upload, kind, content)
@@ -46,6 +52,26 @@ def convert_upload(
     with output_path.open("rb") as output:
         os.fsync(output.fileno())
     return kind, content
+
+
+def _convert_file(source_path: Path, output_path: Path, stored_format: StoredFormat) -> Content:
+    """Remove the location and keep every frame. Some formats are changed in `source_path`."""
+    if is_image_sequence(source_path):
+        raise RejectedFileError("This animation can't be kept whole. Save it as MP4, GIF or WebP.")
+    if stored_format == JPEG:
+        return convert_image(source_path, output_path, stored_format)
+    if stored_format.mime.startswith("video/"):
+        return convert_video(source_path, output_path, stored_format, keeps_all_sound=True)
+    if stored_format == PNG:
+        copy_png(source_path, output_path)
+    elif stored_format == WEBP:
+        copy_webp(source_path, output_path)
+    elif stored_format == GIF:
+        erase_xmp(source_path)
+    elif stored_format == TIFF:
+        erase_tiff_gps(source_path)
+        erase_xmp(source_path)
+    return Content(stored_format)
 
 
 def _check_content(upload: Upload, kind: MediaKind, content: Content) -> None:

@@ -37,6 +37,9 @@ WEBP = StoredFormat(MediaKind.IMAGE, "image/webp", "WEBP", (".webp",))
 MP4 = StoredFormat(MediaKind.VIDEO, "video/mp4", "mp4", (".mp4", ".m4v"))
 QUICKTIME = StoredFormat(MediaKind.VIDEO, "video/quicktime", "mov", (".mov",))
 WEBM = StoredFormat(MediaKind.VIDEO, "video/webm", "webm", (".webm",))
+# Phones play neither, so they are accepted only as files.
+MATROSKA = StoredFormat(MediaKind.FILE, "video/matroska", "matroska")
+AVI = StoredFormat(MediaKind.FILE, "video/x-msvideo", "avi")
 TIFF = StoredFormat(MediaKind.FILE, "image/tiff")
 PDF = StoredFormat(MediaKind.FILE, "application/pdf")
 BINARY = StoredFormat(MediaKind.FILE, "application/octet-stream")
@@ -50,9 +53,13 @@ FORMATS_BY_SIGNATURE = {
     rb"....ftypqt  |\x00...(moov|mdat|wide)": QUICKTIME,
     rb"....ftyp(iso|mp4|mmp4|avc1|M4V|3g[p2]|MSNV|XAVC|dash)": MP4,
     rb"\x1a\x45\xdf\xa3.*webm": WEBM,
-    rb"II[*+]\x00|MM\x00[*+]": TIFF,
+    rb"\x1a\x45\xdf\xa3.*matroska": MATROSKA,
+    rb"RIFF....AVI ": AVI,
+    # The last two are an Olympus raw photo, which is a TIFF with its own version number.
+    rb"II[*+]\x00|MM\x00[*+]|IIR[OS]\x08\x00|MMOR\x00\x00": TIFF,
     rb"%PDF-": PDF,
 }
+IMAGE_SEQUENCE_SIGNATURE = rb"....ftyp(avis|msf1|hev[cx])"
 
 
 def detect_format(path: Path) -> StoredFormat:
@@ -62,6 +69,12 @@ def detect_format(path: Path) -> StoredFormat:
         if re.match(signature, header, re.DOTALL):
             return stored_format
     return BINARY
+
+
+def is_image_sequence(path: Path) -> bool:
+    """Whether the file is an animated AVIF or HEIF."""
+    with path.open("rb") as file:
+        return re.match(IMAGE_SEQUENCE_SIGNATURE, file.read(HEADER_BYTES), re.DOTALL) is not None
 
 
 def is_media_box_truncated(path: Path) -> bool:

@@ -32,7 +32,7 @@ def convert_image(source_path: Path, output_path: Path, stored_format: StoredFor
             image = ImageOps.exif_transpose(source)
     except Image.DecompressionBombError:
         raise TooManyPixelsError from None
-    except (OSError, SyntaxError, ValueError, EOFError, RuntimeError):
+    except (OSError, SyntaxError, ValueError, IndexError, EOFError, RuntimeError):
         raise DamagedPhotoError from None
 
     # A JPEG's own quantization tables lose the least, and keep its size.

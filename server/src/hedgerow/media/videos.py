@@ -8,11 +8,11 @@ from av.stream import Stream
 from PIL.Image import Image, Transpose
 
 from hedgerow.core.uploads import FULL_DISK_ERRNOS
-from hedgerow.media.formats import WEBM, Content, StoredFormat
+from hedgerow.media.formats import AVI, BINARY, MP4, QUICKTIME, Content, StoredFormat
 from hedgerow.media.limits import RejectedFileError, check_pixel_count
 
 # Naming the demuxers keeps FFmpeg from reading an upload as a playlist of other files or URLs.
-INPUT_OPTIONS = {"format_whitelist": "mov,matroska"}
+INPUT_OPTIONS = {"format_whitelist": "mov,matroska,avi"}
 MAX_MISSING_SEC = 1
 # By the signs of the display matrix's a, b, c and d.
 TRANSPOSITIONS = {
@@ -33,25 +33,25 @@ class DamagedVideoError(RejectedFileError):
 
 
 def convert_video(
-    source_path: Path, output_path: Path, stored_format: StoredFormat
-) -> Content | None:
+    source_path: Path, output_path: Path, stored_format: StoredFormat, *, keeps_all_sound: bool
+) -> Content:
     """Copy the picture and sound, without decoding, into a container that has no metadata.
 
-    Tags and data tracks, which hold the location, stay behind. Returns None for sound alone.
+    Tags and data tracks, which hold the location, stay behind. Sound alone is not copied.
     """
-    options = {} if stored_format == WEBM else {"movflags": "+faststart"}
+    options = {"movflags": "+faststart"} if stored_format in (MP4, QUICKTIME) else {}
     try:
         with _open_input(source_path) as source:
             if not source.streams.video:
-                return None
+                return Content(BINARY)
             with av.open(output_path, "w", stored_format.name, options) as output:
-                _copy_packets(source, output)
+                _copy_packets(source, output, keeps_all_sound)
         # The copy's header is measured from the packets; the upload's can be wrong.
         duration_sec = _read_duration_sec(output_path)
         if duration_sec < _read_duration_sec(source_path) - MAX_MISSING_SEC:
             raise DamagedVideoError
         frame = _decode_first_frame(output_path)
-    except (av.FFmpegError, ValueError) as error:
+    except (av.FFmpegError, ValueError, IndexError) as error:
         if getattr(error, "errno", None) in FULL_DISK_ERRNOS:
             raise
         raise DamagedVideoError from None
@@ -72,19 +72,24 @@ def _open_input(path: Path) -> InputContainer:
     return av.open(path, "r", container_options=INPUT_OPTIONS)
 
 
-def _copy_packets(source: InputContainer, output: OutputContainer) -> None:
+def _copy_packets(source: InputContainer, output: OutputContainer, keeps_all_sound: bool) -> None:
     video = source.streams.video[0]
     video_copy = output.add_stream_from_template(video, opaque=True)
-    if video.name == "hevc":
+    if output.format.name == AVI.name:
+        video_copy.cctx.codec_tag = video.cctx.codec_tag  # Names the layout of uncompressed frames.
+    elif video.name == "hevc" and output.format.name in (MP4.name, QUICKTIME.name):
         video_copy.cctx.codec_tag = "hvc1"  # iOS does not play the default tag, hev1.
     copies: dict[int, Stream] = {video.index: video_copy}
-    for audio in source.streams.audio[:1]:
+    # A track without `cctx`, such as an iPhone's spatial audio, has a codec that FFmpeg lacks.
+    further_tracks = [audio for audio in source.streams.audio[1:] if keeps_all_sound and audio.cctx]
+    for audio in [*source.streams.audio[:1], *further_tracks]:
         copies[audio.index] = output.add_stream_from_template(audio, opaque=True)
 
     for packet in source.demux(tuple(copies)):
         if packet.is_corrupt:
             raise DamagedVideoError
-        if packet.pts is not None:
+        # AVI has only `dts`, and Matroska only `pts`. The end-of-stream packet has neither.
+        if packet.pts is not None or packet.dts is not None:
             packet.stream = copies[packet.stream_index]
             output.mux(packet)
 
