@@ -12,6 +12,7 @@ from shapely.geometry.base import BaseGeometry
 
 from hedgerow.imports.errors import UnreadableFileError
 from hedgerow.imports.reading.archive import is_archive_member
+from hedgerow.imports.reading.descriptions import parse_description
 from hedgerow.imports.reading.encoding import build_encoding_error
 from hedgerow.imports.reading.source import (
     MAX_COLUMN_LENGTH,
@@ -25,7 +26,9 @@ from hedgerow.imports.schemas import FailureCode, ImportOptions, SkipReason
 from hedgerow.points.labels import LabelSet
 
 GPX_LAYERS = ["waypoints", "routes", "tracks"]
-GPX_COLUMN_LABELS = {"ele": "Elevation", "cmt": "Comment", "desc": "Description", "sym": "Symbol"}
+GPX_COLUMN_LABELS = {"ele": "Elevation", "cmt": "Comment", "sym": "Symbol"}
+DESCRIPTION_COLUMNS = {"description", "desc"}
+DESCRIPTION_LABEL = "Description"
 # A ground overlay is a picture, whose frame the driver would otherwise read as a polygon.
 KML_OPTIONS = {"LIBKML_LAUNDER_FIELD_NAMES": False, "LIBKML_READ_GROUND_OVERLAY": False}
 KML_STYLE_COLUMNS = {
@@ -76,15 +79,20 @@ def read_xml(path: Path, options: ImportOptions) -> list[SourceLayer]:
 
 
 def _select_xml_attributes(attributes: dict[str, object]) -> dict[str, object]:
-    """Drop the columns that the driver adds to every feature but this one does not use."""
+    """Drop the columns that the driver adds but this feature does not use, and read its HTML."""
     columns = LabelSet(MAX_COLUMN_LENGTH)
-    return {
-        columns.add_label(
-            GPX_COLUMN_LABELS.get(column, column).removeprefix(KML_DATA_PREFIX)
-        ): value
-        for column, value in attributes.items()
-        if value is not None and column not in KML_STYLE_COLUMNS
-    }
+    selected: dict[str, object] = {}
+    description = ""
+    for column, value in attributes.items():
+        if column in DESCRIPTION_COLUMNS:
+            description = str(value or "")
+        elif value is not None and column not in KML_STYLE_COLUMNS:
+            label = GPX_COLUMN_LABELS.get(column, column).removeprefix(KML_DATA_PREFIX)
+            selected[columns.add_label(label)] = value
+    text, table = parse_description(description, selected)
+    if text:
+        selected[columns.add_label(DESCRIPTION_LABEL)] = text
+    return selected | {columns.add_label(label): value for label, value in table.items()}
 
 
 def _read_layer(path: Path, **read_options: object) -> SourceLayer:
