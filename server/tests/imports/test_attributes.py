@@ -107,8 +107,13 @@ def test_column_of_words_is_preferred_to_a_row_id(convert):
     assert convert(".csv", content).get_names() == ["Top", "Bottom"]
 
 
-def test_points_are_numbered_without_an_identifying_column(convert):
-    content = build_geojson(build_feature(crop="Oats"), build_feature(crop="Oats"))
+@pytest.mark.parametrize(
+    "values",
+    [("Oats", "Oats"), (3.5, 4.25), ("2026-03-25", "2026-10-14")],
+    ids=["repeated", "measurements", "dates"],
+)
+def test_points_are_numbered_without_an_identifying_column(convert, values):
+    content = build_geojson(*(build_feature(value=value) for value in values))
 
     assert convert(".geojson", content).get_names() == ["Spot 1", "Spot 2"]
 

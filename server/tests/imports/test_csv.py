@@ -97,7 +97,7 @@ def test_grid_coordinates_ask_for_the_coordinate_system(convert):
 def test_legacy_encoding_is_asked_for_with_examples(convert):
     content = CLEAN.encode("cp1252")
 
-    assert convert(".csv", content).get_choices()["cp1252"].startswith("Château")
+    assert convert(".csv", content).get_choices()["cp1252"] == "Château"
     assert convert(".csv", content, encoding="cp1252").get_names() == ["Château", "Well"]
 
 

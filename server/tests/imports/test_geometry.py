@@ -74,9 +74,19 @@ def test_unusable_geometries_are_skipped_with_a_reason(convert):
 
 
 def test_file_of_only_lines_fails_and_lists_them(convert):
-    result = convert_geometries(convert, LINE)
+    result = convert(".geojson", build_geojson(build_feature(LINE, name="Ditch")))
 
     assert (result.report.failure, result.get_skips()) == ("nothing_to_import", [(1, "line")])
+    assert result.report.skipped_features[0].name == "Ditch"
+
+
+def test_skipped_line_changes_neither_the_columns_nor_their_types(convert):
+    line = build_feature(LINE, size="long", surface="Gravel")
+
+    result = convert(".geojson", build_geojson(build_feature(size=3.5), line))
+
+    assert [column.label for column in result.report.columns] == ["size"]
+    assert result.get_fields() == [("size", "number", "3.5")]
 
 
 def test_shapefile_is_reprojected_with_the_datum_shift(convert):

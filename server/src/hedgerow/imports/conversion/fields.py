@@ -8,7 +8,7 @@ from typing import NamedTuple
 from hedgerow.imports.conversion import numbers
 from hedgerow.imports.conversion.columns import TypedColumn, format_value, infer_column
 from hedgerow.imports.reading.source import SourceFeature, SourceLayer
-from hedgerow.imports.schemas import ImportOptions, NoteKind, SkipReason
+from hedgerow.imports.schemas import ImportOptions, NoteKind
 from hedgerow.points.field_values import FieldType, FieldValue, parse_field_value
 from hedgerow.points.interchange import NAME_PROPERTY, FieldDeclaration
 from hedgerow.points.labels import LabelSet
@@ -30,10 +30,11 @@ class FieldConverter:
         self._notes = notes
         values_by_key: dict[str, list[object]] = defaultdict(list)
         for feature in layer.features:
-            # A row of units or totals has no position, and must not make a column text.
-            is_skipped = isinstance(feature.geometry, SkipReason)
+            # A skipped feature, such as a row of units or totals, must not make a column text.
             for key in _list_undeclared_keys(feature):
-                values_by_key[key].append(None if is_skipped else feature.attributes[key])
+                values_by_key[key].append(
+                    feature.attributes[key] if feature.is_importable else None
+                )
         labels = LabelSet(MAX_LABEL_LENGTH)
         self._labels = {
             key: labels.add_label(" ".join(key.split()) or UNNAMED_COLUMN_LABEL)

@@ -1,5 +1,6 @@
 """Which column names the points."""
 
+import re
 from collections import defaultdict
 from collections.abc import Iterable
 
@@ -10,6 +11,8 @@ from hedgerow.points.labels import shorten_text
 NAME_HEADINGS = ("name", "naam", "nom", "nombre", "nome", "navn", "namn", "nazwa", "名前", "名称")
 # Longer identifiers, such as UUIDs, read worse than a running number.
 MAX_IDENTIFIER_LENGTH = 30
+# Measurements and dates differ from row to row too, but identify nothing.
+MEASUREMENT_PATTERN = re.compile(r"-?[0-9]*\.[0-9.]+|[0-9]{4}-[0-9]{2}-[0-9]{2}")
 MAX_COLUMN_COUNT = 200
 EXAMPLE_COUNT = 3
 EXAMPLE_LENGTH = 40
@@ -46,8 +49,7 @@ def suggest_name_column(values: ColumnValues, feature_count: int) -> str | None:
         column
         for column, texts in values.items()
         if len(set(texts)) >= 0.9 * feature_count and max(map(len, texts)) <= MAX_IDENTIFIER_LENGTH
-        # Measurements differ from row to row too.
-        if not any("." in text and text.lstrip("-").replace(".", "").isdigit() for text in texts)
+        if not any(map(MEASUREMENT_PATTERN.fullmatch, texts))
     ]
     named_columns = [column for column in identifying_columns if "name" in column.casefold()]
     word_columns = [column for column in identifying_columns if _is_mostly_letters(values[column])]

@@ -50,7 +50,7 @@ class PreviewBuilder:
         """Fill `features` with the valid features of `layers`, and describe them."""
         report = self._report
         rows = [row for layer in layers for row in self._convert_layer(layer)]
-        field_lists = [row.fields for row in rows if isinstance(row.source.geometry, BaseGeometry)]
+        field_lists = [row.fields for row in rows if row.source.is_importable]
         values = names.collect_values(field_lists)
         report.columns = names.describe_columns(values)
         report.name_column = names.suggest_name_column(values, len(field_lists)) or next(
@@ -78,7 +78,7 @@ class PreviewBuilder:
         self._report.coordinate_system_name = self._report.coordinate_system_name or crs_name
         converter = FieldConverter(layer, self._options, self.notes)
         rows = [(item, converter.convert_attributes(item)) for item in layer.features]
-        field_lists = [fields for item, fields in rows if isinstance(item.geometry, BaseGeometry)]
+        field_lists = [fields for item, fields in rows if item.is_importable]
         name_column = names.suggest_name_column(names.collect_values(field_lists), len(field_lists))
         return [ConvertedFeature(item, fields, name_column) for item, fields in rows]
 
@@ -103,7 +103,9 @@ class PreviewBuilder:
     ) -> None:
         self._report.skipped_count += 1
         if self._report.skipped_count <= MAX_LISTED_SKIPS:
-            full_name = get_name(fields, self._report.name_column)
+            # No name column is suggested when every feature is skipped.
+            headings = (field.column for field in fields if names.is_name_heading(field.column))
+            full_name = get_name(fields, next(headings, self._report.name_column))
             name = full_name and shorten_text(full_name, MAX_NAME_LENGTH)
             self._report.skipped_features.append(
                 SkippedFeature(number=number, name=name, reason=error.reason, detail=error.detail)

@@ -1,4 +1,5 @@
 import json
+import re
 from contextlib import suppress
 from pathlib import Path
 from typing import get_args
@@ -14,6 +15,8 @@ from hedgerow.imports.schemas import (
 )
 
 EXAMPLE_LENGTH = 32
+# No legacy encoding uses these bytes inside a character.
+VALUE_DELIMITER_PATTERN = re.compile(rb'[\t,;"]')
 
 
 def read_text(path: Path, options: ImportOptions) -> str:
@@ -26,15 +29,17 @@ def read_text(path: Path, options: ImportOptions) -> str:
 
 
 def build_encoding_error(error: UnicodeDecodeError) -> Exception:
-    """Ask for the encoding, showing the undecodable line as each legacy encoding reads it."""
+    """Ask for the encoding, showing the undecodable value as each legacy encoding reads it."""
     line_start = error.object.rfind(b"\n", 0, error.start) + 1
-    line = error.object[line_start:].partition(b"\n")[0].rstrip()
+    line = error.object[line_start:].partition(b"\n")[0]
     if b"\0" in line:
         return UnreadableFileError(FailureCode.CORRUPT)
-    start = max(0, error.start - line_start - EXAMPLE_LENGTH // 2)
+    head = VALUE_DELIMITER_PATTERN.split(error.object[line_start : error.start])[-1]
+    tail = VALUE_DELIMITER_PATTERN.split(line[error.start - line_start :], maxsplit=1)[0]
+    start = max(0, len(head) - EXAMPLE_LENGTH // 2)
     choices = []
     for encoding in get_args(TextEncoding):
         with suppress(UnicodeDecodeError):
-            example = line.decode(encoding)[start : start + EXAMPLE_LENGTH]
+            example = (head + tail).decode(encoding)[start : start + EXAMPLE_LENGTH].strip()
             choices.append(ImportChoice(value=encoding, example=example))
     return InputRequiredError(ImportQuestion(kind=QuestionKind.ENCODING, choices=choices))

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 
+from shapely import LineString, MultiLineString
 from shapely.geometry.base import BaseGeometry
 
 from hedgerow.imports.errors import UnreadableFileError
@@ -21,6 +22,11 @@ class SourceFeature:
     row_number: int | None = None
     # Only features of Hedgerow's own GeoJSON export have declarations.
     declarations: list[FieldDeclaration] | None = None
+
+    @property
+    def is_importable(self) -> bool:
+        """Whether the geometry is of a type that can become a point."""
+        return not isinstance(self.geometry, SkipReason | LineString | MultiLineString)
 
 
 @dataclass
