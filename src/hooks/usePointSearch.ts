@@ -3,10 +3,10 @@ import {useStore} from 'zustand';
 import type {CachedPoint} from '../types/point';
 import type {SearchScopes} from '../types/search';
 import {
+  buildSearchIndex,
   createDateKeyCache,
   findMatchingField,
   searchPoints,
-  sortPointsByName,
 } from '../utils/search/pointSearch';
 import {useFormatters} from './useFormatters';
 import {usePoints} from './usePoints';
@@ -27,16 +27,20 @@ export function usePointSearch(
 ) {
   const points = usePoints();
   const {formatCalendarDate} = useFormatters();
-  const sortedPoints = useMemo(() => sortPointsByName(points), [points]);
-  const getDateKey = useMemo(
-    () => createDateKeyCache(formatCalendarDate),
-    [formatCalendarDate],
+  const options = useMemo(
+    () => ({
+      textScope,
+      ownerScope,
+      getDateKey: createDateKeyCache(formatCalendarDate),
+    }),
+    [textScope, ownerScope, formatCalendarDate],
   );
-  return useMemo(() => {
-    const options = {text, textScope, ownerScope, getDateKey};
-    return {
-      matches: searchPoints(sortedPoints, options),
-      findField: (point: CachedPoint) => findMatchingField(point, options),
-    };
-  }, [sortedPoints, text, textScope, ownerScope, getDateKey]);
+  const index = useMemo(
+    () => buildSearchIndex(points, options),
+    [points, options],
+  );
+  return {
+    matches: useMemo(() => searchPoints(index, text), [index, text]),
+    findField: (point: CachedPoint) => findMatchingField(point, text, options),
+  };
 }

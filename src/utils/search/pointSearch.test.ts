@@ -1,10 +1,10 @@
 import {toCachedPoint} from '../../services/sync/cachedPoint';
 import {createFormatters} from '../formatting';
 import {
+  buildSearchIndex,
   createDateKeyCache,
   findMatchingField,
   searchPoints,
-  sortPointsByName,
 } from './pointSearch';
 
 const {formatCalendarDate} = createFormatters({
@@ -17,14 +17,14 @@ function buildPoint(name, fields = [], role = 'owner') {
   return toCachedPoint({name, fields}, role);
 }
 
-function buildOptions(text, scopes = {}) {
+function buildOptions(scopes = {}) {
   const getDateKey = createDateKeyCache(formatCalendarDate);
-  return {text, textScope: 'both', ownerScope: 'all', getDateKey, ...scopes};
+  return {textScope: 'both', ownerScope: 'all', getDateKey, ...scopes};
 }
 
 function findNames(points, text, scopes = {}) {
-  const options = buildOptions(text, scopes);
-  return searchPoints(sortPointsByName(points), options).map(({name}) => name);
+  const index = buildSearchIndex(points, buildOptions(scopes));
+  return searchPoints(index, text).map(({name}) => name);
 }
 
 const WHEAT = {type: 'text', value: 'Winter wheat'};
@@ -125,6 +125,12 @@ test('no match spans two values', () => {
   expect(findNames(points, 'wheat winter')).toEqual([]);
 });
 
+test('no match spans two points', () => {
+  const points = [buildPoint('Acre', [WHEAT]), buildPoint('Glebe')];
+
+  expect(findNames(points, 'wheatglebe')).toEqual([]);
+});
+
 test.each([
   ['gate', 'Notes'],
   ['12,5', 'Yield'],
@@ -138,7 +144,7 @@ test.each([
     {label: 'Sown', type: 'date', value: '2026-10-14'},
   ]);
 
-  expect(findMatchingField(point, buildOptions(text))?.label).toBe(
+  expect(findMatchingField(point, text, buildOptions())?.label).toBe(
     expectedLabel,
   );
 });

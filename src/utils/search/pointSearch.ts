@@ -26,19 +26,6 @@ export function buildPointSearchKeys({name, fields}: Point): PointSearchKeys {
   };
 }
 
-/** Sorts by name, with numbers by value: "Plot 2" precedes "Plot 10". */
-export function sortPointsByName(points: CachedPoint[]): CachedPoint[] {
-  return points
-    .map(point => ({
-      point,
-      key: point.searchKeys.name.replace(/\d+/g, digits =>
-        digits.padStart(SORT_DIGIT_COUNT, '0'),
-      ),
-    }))
-    .sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0))
-    .map(({point}) => point);
-}
-
 /** Returns a function that gives the search key of a date as the user sees it. It formats each date once. */
 export function createDateKeyCache(formatDate: (date: string) => string) {
   const keysByDate = new Map<string, string>();
@@ -53,8 +40,20 @@ export function createDateKeyCache(formatDate: (date: string) => string) {
 }
 
 interface SearchOptions extends SearchScopes {
-  text: string;
   getDateKey(date: string): string;
+}
+
+/**
+ * The search keys of `points` as one string. Scanning it takes a fraction of
+ * the time of visiting each point, because the points are scattered in memory.
+ */
+export interface PointSearchIndex {
+  points: CachedPoint[];
+  /** One record per point: its name key, then its value keys. */
+  records: string;
+  /** Where each record starts in `records`, followed by where the last one ends. */
+  recordOffsets: number[];
+  nameLengths: number[];
 }
 
 function filterByOwnerScope(points: CachedPoint[], {ownerScope}: SearchScopes) {
@@ -63,36 +62,78 @@ function filterByOwnerScope(points: CachedPoint[], {ownerScope}: SearchScopes) {
     : points.filter(({role}) => (role === 'owner') === (ownerScope === 'mine'));
 }
 
+/** Returns the indexes of `names` in order, with numbers by value: "plot 2" precedes "plot 10". */
+function listSortedIndexes(names: string[]): number[] {
+  const padDigits = (digits: string) => digits.padStart(SORT_DIGIT_COUNT, '0');
+  const keys = names.map(name => name.replace(/\d+/g, padDigits));
+  return keys
+    .map((_, index) => index)
+    .sort((a, b) => (keys[a]! < keys[b]! ? -1 : keys[a]! > keys[b]! ? 1 : 0));
+}
+
+function buildRecord(
+  {name, values, dates}: PointSearchKeys,
+  {textScope, getDateKey}: SearchOptions,
+): string {
+  const nameKey = textScope === 'values' ? '' : name;
+  return textScope === 'name'
+    ? `${nameKey}\n`
+    : [nameKey, values, dates.map(getDateKey).join('\n'), ''].join('\n');
+}
+
+/** Indexes the points and the keys that the scopes select, sorted by name. */
+export function buildSearchIndex(
+  allPoints: CachedPoint[],
+  options: SearchOptions,
+): PointSearchIndex {
+  const points = filterByOwnerScope(allPoints, options);
+  // The points are read before the sort, while they are in memory order.
+  const records = points.map(point => buildRecord(point.searchKeys, options));
+  const order = listSortedIndexes(points.map(point => point.searchKeys.name));
+  const sortedRecords = order.map(index => records[index]!);
+  const recordOffsets = [0];
+  const nameLengths: number[] = [];
+  sortedRecords.forEach((record, index) => {
+    recordOffsets.push(recordOffsets[index]! + record.length);
+    nameLengths.push(record.indexOf('\n'));
+  });
+  return {
+    points: order.map(index => points[index]!),
+    records: sortedRecords.join(''),
+    recordOffsets,
+    nameLengths,
+  };
+}
+
 /**
- * Returns the points whose name starts with the text, then those whose name
- * contains it, then those with a matching value; each group keeps the order of
- * `points`. Without text, every point in the owner scope matches.
+ * Returns the points whose name starts with `text`, then those whose name
+ * contains it, then those with a matching value; each group is sorted by
+ * name. Without text, every indexed point matches.
  */
 export function searchPoints(
-  points: CachedPoint[],
-  options: SearchOptions,
+  {points, records, recordOffsets, nameLengths}: PointSearchIndex,
+  text: string,
 ): CachedPoint[] {
-  const {text, textScope, getDateKey} = options;
   const key = buildSearchKey(text);
-  const candidates = filterByOwnerScope(points, options);
   if (key === '') {
-    return candidates;
+    return points;
   }
-  const isDateMatch = (date: string) => getDateKey(date).includes(key);
   const prefixMatches: CachedPoint[] = [];
   const nameMatches: CachedPoint[] = [];
   const valueMatches: CachedPoint[] = [];
-  for (const point of candidates) {
-    const {name, values, dates} = point.searchKeys;
-    const nameOffset = textScope === 'values' ? -1 : name.indexOf(key);
-    if (nameOffset >= 0) {
-      (nameOffset === 0 ? prefixMatches : nameMatches).push(point);
-    } else if (
-      textScope !== 'name' &&
-      (values.includes(key) || dates.some(isDateMatch))
-    ) {
-      valueMatches.push(point);
+  let index = 0;
+  let matchOffset = records.indexOf(key);
+  while (matchOffset >= 0) {
+    while (recordOffsets[index + 1]! <= matchOffset) {
+      index++;
     }
+    const offsetInRecord = matchOffset - recordOffsets[index]!;
+    if (offsetInRecord >= nameLengths[index]!) {
+      valueMatches.push(points[index]!);
+    } else {
+      (offsetInRecord === 0 ? prefixMatches : nameMatches).push(points[index]!);
+    }
+    matchOffset = records.indexOf(key, recordOffsets[index + 1]);
   }
   return prefixMatches.concat(nameMatches, valueMatches);
 }
@@ -100,7 +141,8 @@ export function searchPoints(
 /** Returns the first matching field of a result, unless its name matches. */
 export function findMatchingField(
   {fields, searchKeys}: CachedPoint,
-  {text, textScope, getDateKey}: SearchOptions,
+  text: string,
+  {textScope, getDateKey}: SearchOptions,
 ): PointField | undefined {
   const key = buildSearchKey(text);
   if (key === '' || (textScope !== 'values' && searchKeys.name.includes(key))) {
