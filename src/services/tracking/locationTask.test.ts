@@ -1,5 +1,6 @@
 import {createFakeBackend} from '../../../dev/fake-backend';
 import {revokeTokenFamilies} from '../../../dev/fake-backend/tokens';
+import {setAppState} from '../../../dev/testing/appState';
 import {createUser} from '../../../dev/testing/seeding';
 import {restartProcess} from '../../../dev/testing/testDevice';
 import {openTestWorkspace} from '../../../dev/testing/testWorkspace';
@@ -26,6 +27,7 @@ afterEach(() => jest.restoreAllMocks());
 
 /** Starts a process that runs the task and nothing else. */
 function launchHeadless() {
+  setAppState('background');
   const runtime = getRuntime(restartProcess(app.device));
   defineLocationTask(runtime);
   return runtime;
@@ -47,12 +49,16 @@ async function signIn({email, password}) {
   await sessions.startSession(await logIn(publicApi, {email, password}));
 }
 
-test('a process launched only for the task continues the track', async () => {
+test('a process launched only for the task continues the segment', async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(location.lastFixAt + 30_000);
   const runtime = launchHeadless();
 
   await emitWalk(location, 100);
 
-  expect((await readRecording(runtime)).distanceM).toBeCloseTo(200);
+  expect(await readRecording(runtime)).toMatchObject({
+    distanceM: expect.closeTo(200),
+    segmentCount: 1,
+  });
 });
 
 test('the hour before the system relaunches the app is not in the duration', async () => {

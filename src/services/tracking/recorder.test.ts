@@ -14,6 +14,8 @@ beforeEach(async () => {
   ({recorder, localTracks} = app.workspace.tracking);
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 test('killed after 100 fixes, the track is paused at relaunch and resumes in a new segment', async () => {
   await recorder.startTrack('Morning');
   await emitWalk(location, 990);
@@ -42,6 +44,18 @@ test('opening the app leaves a track alone that the task is still feeding', asyn
   expect(tracking.localTracks.getActiveTrack().recording.state).toBe(
     'recording',
   );
+});
+
+test('a restart by the user starts a segment, even when a fix precedes the check', async () => {
+  await recorder.startTrack('Morning');
+  await emitWalk(location, 100);
+  jest.spyOn(Date, 'now').mockReturnValue(location.lastFixAt + 30_000);
+  const {tracking} = (await app.restartWorkspace()).workspace;
+
+  await emitWalk(location, 100);
+  await tracking.recorder.checkRecording();
+
+  expect(tracking.localTracks.getActiveTrack().recording.segmentCount).toBe(2);
 });
 
 test('a permission revoked without a task error is found by the next check', async () => {

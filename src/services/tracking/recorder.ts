@@ -1,4 +1,5 @@
 import {randomUUID} from 'expo-crypto';
+import {AppState} from 'react-native';
 import {createStore} from 'zustand';
 import type {LocationFix} from '../../types/location';
 import {createSerialQueue} from '../../utils/serialQueue';
@@ -54,7 +55,7 @@ export class TrackRecorder {
             startRecording(Date.now()),
           ),
         );
-        this.store.setState({route: []});
+        this.store.setState({route: [], hasWriteFailed: false});
       }
     });
   }
@@ -101,7 +102,10 @@ export class TrackRecorder {
       this.isTaskAlive = true;
       try {
         const points = await this.tracks.updateActiveTrack(recording =>
-          applyFixes(recording, fixes, this.launchedAt),
+          applyFixes(recording, fixes, {
+            launchedAt: this.launchedAt,
+            isInForeground: AppState.currentState !== 'background',
+          }),
         );
         this.store.setState(({route}) => ({
           route: route && extendRoute(route, points),

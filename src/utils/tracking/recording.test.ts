@@ -73,6 +73,17 @@ test('a loss of signal while the app runs counts in the duration', () => {
   expect(getDurationMs(recording, 11 * MINUTE_MS)).toBe(11 * MINUTE_MS);
 });
 
+test('fixes that were taken before a restart stay in their segment', () => {
+  const {recording} = walk(startRecording(0), 0);
+  const from = offsetPosition(DEFAULT_POSITION, 100);
+  const fixes = generateWalk({distanceM: 50, startedAt: 11_000, from});
+  const processState = {launchedAt: 2 * MINUTE_MS, isInForeground: true};
+
+  expect(
+    applyFixes(recording, fixes, processState).recording.segmentCount,
+  ).toBe(1);
+});
+
 test('a clock that was set back gives no negative duration', () => {
   const saved = saveRecording(startRecording(MINUTE_MS), 0);
 

@@ -97,31 +97,36 @@ export function saveRecording(recording: Recording, now: number): Recording {
   return {...paused, state: 'saved', pauseReason: null};
 }
 
-/** A gap that began before `launchedAt` is time in which the app was not running, so it counts as a pause. */
+/** The process that receives fixes. */
+interface ProcessState {
+  launchedAt: number;
+  isInForeground: boolean;
+}
+
+/**
+ * A gap that began before `launchedAt` is time in which the app was not running.
+ * It counts as a pause when it is long, or when the user has reopened the app.
+ */
 function excludeDowntime(
   recording: Recording,
   {timestamp}: LocationFix,
-  launchedAt: number,
+  {launchedAt, isInForeground}: ProcessState,
 ): Recording {
   const lastActivityAt = getLastActivityAt(recording);
-  if (
-    lastActivityAt >= launchedAt ||
-    timestamp - lastActivityAt <= MAX_GAP_MS
-  ) {
+  const isLongGap = timestamp - lastActivityAt > MAX_GAP_MS;
+  const isReopened = isInForeground && timestamp >= launchedAt;
+  if (lastActivityAt >= launchedAt || !(isLongGap || isReopened)) {
     return recording;
   }
   const paused = pauseRecording(recording, 'interrupted', timestamp);
   return resumeRecording(paused, timestamp);
 }
 
-/**
- * Samples `fixes`, oldest first. Only a track in the state recording changes.
- * `launchedAt` is when the process that received them started.
- */
+/** Samples `fixes`, oldest first. Only a track in the state recording changes. */
 export function applyFixes(
   initialRecording: Recording,
   fixes: LocationFix[],
-  launchedAt = initialRecording.startedAt,
+  processState?: ProcessState,
 ): {recording: Recording; points: RecordedPoint[]} {
   let recording = initialRecording;
   const points: RecordedPoint[] = [];
@@ -129,7 +134,9 @@ export function applyFixes(
     if (recording.state !== 'recording') {
       break;
     }
-    recording = excludeDowntime(recording, fix, launchedAt);
+    if (processState) {
+      recording = excludeDowntime(recording, fix, processState);
+    }
     const {state: sampler, sample} = sampleFix(recording.sampler, fix);
     recording = {...recording, sampler};
     if (sample) {
