@@ -2,6 +2,9 @@ import {Text, type TextProps} from 'react-native';
 import {typography, type ColorToken, type TextVariant} from '../styles/theme';
 import {useTheme} from '../styles/themeContext';
 
+/** A larger title pushes the buttons of a dialog or sheet off a small screen. */
+const TITLE_MAX_FONT_SCALE = 1.5;
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
@@ -21,6 +24,9 @@ export function AppText({
     <Text
       // Unlike View, Text does not translate aria-live.
       accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
+      maxFontSizeMultiplier={
+        variant === 'sheetTitle' ? TITLE_MAX_FONT_SCALE : undefined
+      }
       {...textProps}
       style={[
         typography[variant],

@@ -24,8 +24,8 @@ interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: ButtonVariant;
-  /** A block fills its row; a pill fits its label. */
-  shape?: 'block' | 'pill';
+  /** A block fills its row; a pill fits its label; compact buttons share one row at every text size. */
+  shape?: 'block' | 'pill' | 'compact';
   icon?: IconName;
   accessibilityLabel?: string;
   isBusy?: boolean;
@@ -60,7 +60,7 @@ export function Button({
         variant="bodyStrong"
         color={color}
         isCentered
-        maxFontSizeMultiplier={shape === 'pill' ? BAR_MAX_FONT_SCALE : 0}
+        maxFontSizeMultiplier={shape === 'block' ? 0 : BAR_MAX_FONT_SCALE}
         style={styles.label}>
         {label}
       </AppText>
@@ -80,6 +80,12 @@ const useStyles = createThemedStyles(colors => ({
   label: {flexShrink: 1},
   block: {minHeight: sizes.control, borderRadius: radius.card},
   pill: {minHeight: sizes.touchTarget, borderRadius: radius.pill},
+  compact: {
+    minWidth: 76,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.card,
+  },
   primary: {backgroundColor: colors.primary},
   outline: {borderWidth: 1, borderColor: colors.inputBorder},
   danger: {backgroundColor: colors.errorText},

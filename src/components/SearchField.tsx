@@ -1,6 +1,12 @@
 import type {Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
-import {radius, sizes, spacing, typography} from '../styles/theme';
+import {
+  BAR_MAX_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  typography,
+} from '../styles/theme';
 import {createThemedStyles, useTheme} from '../styles/themeContext';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
@@ -24,6 +30,7 @@ export function SearchField(props: SearchFieldProps) {
         autoCorrect={false}
         enterKeyHint="search"
         placeholderTextColor={colors.textSecondary}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         {...props}
         style={styles.input}
       />

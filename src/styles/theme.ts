@@ -78,7 +78,11 @@ export const sizes = {touchTarget: 44, control: 52, icon: 24};
 
 export const shadows = {
   card: {boxShadow: '0 1px 4px rgba(40, 30, 20, 0.12)'},
-  floating: {boxShadow: '0 2px 12px rgba(20, 15, 10, 0.22)'},
+  // The pale ring outlines a surface in the dark theme, where a shadow does not show.
+  floating: {
+    boxShadow:
+      '0 0 0 1px rgba(255, 255, 255, 0.16), 0 2px 12px rgba(20, 15, 10, 0.22)',
+  },
 };
 
 export const WORDMARK_FONT_FAMILY = 'EBGaramond_700Bold';
