@@ -1,34 +1,43 @@
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {PressableSurface} from '../../components/PressableSurface';
+import {useDialogs} from '../../hooks/useDialogs';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useMapState} from '../../hooks/useMap';
 import {
   useActiveTrack,
   useDurationSec,
+  useRecorderState,
   useShowRecording,
 } from '../../hooks/useRecording';
-import {useSketchState} from '../../hooks/useSketch';
+import {useIsSketching} from '../../hooks/useSketch';
 import {BAR_MAX_FONT_SCALE, sizes, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/themeContext';
 import {formatDuration} from '../../utils/formatting';
 import type {Recording} from '../../utils/tracking/recording';
 import {RecordingStateLabel} from './RecordingStateLabel';
 
-function VisibleBar({recording}: {recording: Recording}) {
+interface VisibleBarProps {
+  recording: Recording;
+  onPress(): void;
+}
+
+function VisibleBar({recording, onPress}: VisibleBarProps) {
   const styles = useStyles();
   const {formatDistance} = useFormatters();
-  const showRecording = useShowRecording();
   const durationSec = useDurationSec(recording);
+  const {hasWriteFailed} = useRecorderState();
   const isRecording = recording.state === 'recording';
-  const detail =
-    recording.pauseReason === 'permission'
-      ? 'Location was turned off'
-      : `${formatDistance(recording.distanceM)} · ${formatDuration(durationSec)}`;
+  let detail = `${formatDistance(recording.distanceM)} · ${formatDuration(durationSec)}`;
+  if (hasWriteFailed) {
+    detail = 'Not being saved';
+  } else if (recording.pauseReason === 'permission') {
+    detail = 'Location was turned off';
+  }
   return (
     <PressableSurface
       aria-label={`${isRecording ? 'Recording' : 'Paused'}, ${detail}. Show track`}
-      onPress={showRecording}
+      onPress={onPress}
       style={[styles.bar, isRecording ? styles.recording : styles.paused]}>
       <RecordingStateLabel recording={recording} />
       <AppText
@@ -48,11 +57,27 @@ export function RecordingBar({isMapTab}: {isMapTab: boolean}) {
   const isPanelUncovered = useMapState(
     state => state.isRecordingPanelOpen && state.sheet === null,
   );
-  const isSketching = useSketchState(state => state.sketch !== null);
+  const isSketching = useIsSketching();
+  const showRecording = useShowRecording();
+  const {chooseOption} = useDialogs();
+
+  function handlePress() {
+    if (isMapTab && isSketching) {
+      chooseOption({
+        title: 'Finish drawing first',
+        message: 'Save or close your drawing to get back to the track.',
+        options: [],
+        cancelLabel: 'OK',
+      });
+    } else {
+      showRecording();
+    }
+  }
+
   return (
     track &&
     !(isMapTab && isPanelUncovered && !isSketching) && (
-      <VisibleBar recording={track.recording} />
+      <VisibleBar recording={track.recording} onPress={handlePress} />
     )
   );
 }

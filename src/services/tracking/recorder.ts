@@ -55,7 +55,7 @@ export class TrackRecorder {
             startRecording(Date.now()),
           ),
         );
-        this.store.setState({route: [], hasWriteFailed: false});
+        this.store.setState({route: []});
       }
     });
   }
@@ -156,6 +156,7 @@ export class TrackRecorder {
     await this.tracks.updateActiveTrack(recording => ({
       recording: pauseRecording(recording, reason, Date.now()),
     }));
+    this.store.setState({hasWriteFailed: false});
     await this.stopTask();
   }
 

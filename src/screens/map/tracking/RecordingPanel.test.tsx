@@ -69,6 +69,30 @@ test('a revoked permission is reported on other tabs, and Resume asks for it', a
   expect(await screen.findByText('Allow location access')).toBeVisible();
 });
 
+test('a failed write is reported on other tabs until the track is paused', async () => {
+  const {location, runtime, user} = await startTracking();
+  const {database} = await runtime.getWorkspace(user.id);
+  await database.executeStatement('DROP TABLE local_track_points');
+  await openTab('Profile');
+
+  await expect(emitWalk(location, 10)).rejects.toThrow();
+
+  await pressButton(/^Recording, Not being saved/);
+  await screen.findByText(/Free up storage/);
+  await pressButton('Pause');
+  await waitFor(() => expect(screen.queryByText(/Free up storage/)).toBeNull());
+});
+
+test('during a sketch, the recording bar says how to get back to the track', async () => {
+  await startTracking();
+  await pressButton('Add to your map');
+  await pressButton('Draw an area');
+
+  await pressButton(/Show track$/);
+
+  expect(await screen.findByText('Finish drawing first')).toBeVisible();
+});
+
 test('discarding asks first, then returns to the toolbar', async () => {
   const {location} = await startTracking();
   await emitWalk(location, 100);
