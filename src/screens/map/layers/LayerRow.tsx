@@ -32,7 +32,7 @@ function useLayerActions({layer, index, isLast}: LayerRowProps): MenuAction[] {
 
   async function confirmDeletion() {
     const isConfirmed = await confirmAction({
-      title: `Delete ${layer.name}?`,
+      title: `Delete “${layer.name}”?`,
       message: 'Its address and its saved tiles are removed from this phone.',
       confirmLabel: 'Delete layer',
       isDestructive: true,

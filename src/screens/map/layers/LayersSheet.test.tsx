@@ -125,6 +125,16 @@ test('an unknown placeholder is named, and a corrected template remounts the lay
   expect(screen.UNSAFE_getByType(UrlTile).instance === oldTile).toBe(false);
 });
 
+test('a failed preview of an http address suggests https', async () => {
+  await openLayersSheet([]);
+  await pressButton('Add layer');
+  await enterText('Tile address', 'http://tiles.example/{z}/{x}/{y}.png');
+
+  fireEvent(await screen.findByLabelText('Preview tile'), 'error');
+
+  expect(await screen.findByText(/Try https/)).toBeOnTheScreen();
+});
+
 test('the cached files replace a failing server until it recovers', async () => {
   const {device, server} = await openLayersSheet([DRONE]);
   const {respond} = server;

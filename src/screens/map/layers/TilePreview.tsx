@@ -49,6 +49,12 @@ const STATUSES = {
     icon: 'broken-image',
     color: 'errorText',
   },
+  insecure: {
+    title: 'No tile came back',
+    detail: 'Phones block addresses that start with http://. Try https://.',
+    icon: 'broken-image',
+    color: 'errorText',
+  },
 } satisfies Record<string, PreviewStatus>;
 
 function PreviewCard({url}: {url: string | null}) {
@@ -66,7 +72,9 @@ function PreviewCard({url}: {url: string | null}) {
             accessibilityLabel="Preview tile"
             source={{uri: url}}
             onLoad={() => setResult('loaded')}
-            onError={() => setResult('failed')}
+            onError={() =>
+              setResult(url.startsWith('http:') ? 'insecure' : 'failed')
+            }
             style={StyleSheet.absoluteFill}
           />
         )}
