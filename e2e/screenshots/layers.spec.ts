@@ -71,6 +71,13 @@ test('save offline', async ({openApp, demo}) => {
     Name: 'Soil',
     'Tile address': getLayerTemplate('soil'),
   });
+  const visibilitySwitch = page.getByRole('switch', {name: 'Show Soil'});
+  await visibilitySwitch.click();
+  await pressButton(page, 'Save offline');
+  await captureState(page, 'layers/save-offline-nothing');
+  await pressButton(page, 'OK');
+
+  await visibilitySwitch.click();
   await pressButton(page, 'Save offline');
   await captureState(page, 'layers/save-offline');
 

@@ -2,9 +2,11 @@ import {createSpot, createUser} from '../../dev/testing/seeding';
 import {updatePoint} from '../../src/services/api/points';
 import {captureState} from '../support/captureState';
 import {expect, server, test} from '../support/fixtures';
-import {goOffline} from '../support/network';
+import {failRequests, goOffline} from '../support/network';
 import {getButton, getTextbox, openPointSheet} from '../support/pointScreens';
 import {addCorners, moveCrosshair, startSketch} from '../support/sketching';
+
+const CAMERA_MOVE_MS = 400;
 
 async function openFarm(openApp, demo) {
   const page = await openApp(demo.owner);
@@ -61,18 +63,15 @@ test('walking', async ({openApp, demo}) => {
   const corners = demo
     .getPoint('Long Meadow')
     .geometry.coordinates[0].slice(0, -4);
-  await page.evaluate(
-    positions =>
-      window.previewLocation.emitFixes(
-        positions.map(([lng, lat], index) => ({
-          lat,
-          lng,
-          accuracyM: 4,
-          timestamp: Date.now() + index * 5000,
-        })),
-      ),
-    corners,
-  );
+  for (const [index, [lng, lat]] of corners.entries()) {
+    await page.evaluate(fix => window.previewLocation.emitFixes([fix]), {
+      lat,
+      lng,
+      accuracyM: 4,
+      timestamp: Date.now() + index * 5000,
+    });
+    await page.waitForTimeout(CAMERA_MOVE_MS);
+  }
   await captureState(page, 'sketch/walk');
 });
 
@@ -95,6 +94,16 @@ test('adjusting a boundary', async ({openApp, demo}) => {
   await getButton(page, 'Move corner').click();
   await moveCrosshair(page, [90, 10]);
   await captureState(page, 'sketch/adjust-moving');
+
+  await failRequests(page, 'PATCH /points/*', {
+    status: 422,
+    code: 'validation_failed',
+    fieldErrors: {geometry: 'Each hole must stay inside the outline.'},
+  });
+  await getButton(page, 'Place corner').click();
+  await getButton(page, 'Done').click();
+  await page.getByText('Each hole must stay').waitFor();
+  await captureState(page, 'sketch/refused');
 });
 
 test('moving a spot', async ({openApp}) => {

@@ -65,7 +65,7 @@ test('recording', async ({openApp, demo}) => {
 
   await setLocationMode(page, 'denied');
   await page.getByRole('button', {name: /Show track/}).click();
-  await captureText(page, 'precise location was turned off', 'revoked');
+  await captureText(page, 'Precise location was turned off', 'revoked');
   await getButton(page, 'Discard track').click();
   await captureText(page, 'Discard this track?', 'discard');
   await getButton(page, 'Keep track').click();
@@ -87,6 +87,29 @@ test('no signal and an interruption', async ({openApp}) => {
   await page.waitForTimeout(1000);
   await page.reload();
   await captureText(page, 'Recording stopped', 'interrupted');
+});
+
+test('nothing to save and a full disk', async ({openApp}) => {
+  const page = await openApp(await createUser(server, 'Oak Farm'));
+  await setLocationMode(page, 'noSignal');
+  await startTracking(page);
+  await getButton(page, 'Stop').click();
+  await captureText(page, 'Nothing to save', 'nothing-to-save');
+  await getButton(page, 'Keep track').click();
+  await getButton(page, 'Resume').click();
+  await getButton(page, 'Pause').waitFor();
+
+  await page.evaluate(async () => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full.', 'QuotaExceededError');
+    };
+    const location = window.previewLocation;
+    const fix = location.createFix({lat: 52.2147, lng: -0.6128});
+    const delivery = location.emitFixes([fix]).catch(() => undefined);
+    location.position = null;
+    await delivery;
+  });
+  await captureText(page, 'Free up storage', 'disk-full');
 });
 
 test('list and detail', async ({openApp, demo}) => {

@@ -7,7 +7,7 @@ import {showToast} from '../services/toast';
 import type {Sketch} from '../store/sketchStore';
 import type {PointCreate} from '../types/api';
 import {useDialogs} from './useDialogs';
-import {useMapActions} from './useMap';
+import {useMapActions, useSetOwnerShown} from './useMap';
 import {useSketchActions} from './useSketch';
 import {useWorkspace} from './useWorkspace';
 
@@ -16,6 +16,7 @@ export function useSketchSaving(sketch: Sketch) {
   const workspace = useWorkspace();
   const {confirmAction} = useDialogs();
   const {openSheet} = useMapActions();
+  const setOwnerShown = useSetOwnerShown();
   const {closeSketch} = useSketchActions();
   const {pointId, original} = sketch;
 
@@ -45,6 +46,7 @@ export function useSketchSaving(sketch: Sketch) {
       // During a slow request the user may have started another sketch.
       if (workspace.sketchStore.getState().sketch?.pointId === pointId) {
         closeSketch();
+        setOwnerShown(workspace.userId, true);
         openSheet({type: 'point', pointId});
       }
       showToast('Saved');

@@ -7,7 +7,7 @@ import {PressableSurface} from '../../components/PressableSurface';
 import {useStartImport} from '../../hooks/useImportUpload';
 import {usePointCounts, usePointSyncStatus} from '../../hooks/usePoints';
 import {useSketchActions} from '../../hooks/useSketch';
-import {radius, shadows, spacing} from '../../styles/theme';
+import {BAR_MAX_FONT_SCALE, radius, shadows, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/themeContext';
 
 /** Shown when a finished sync found no points at all. */
@@ -29,7 +29,10 @@ export function EmptyMapNotice() {
         <View style={styles.badge}>
           <Icon name="add-location-alt" color="accentText" />
         </View>
-        <AppText variant="bodyStrong" style={styles.fill}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.fill}>
           No points yet — create one with a post
         </AppText>
         <Icon name="chevron-right" color="textSecondary" />

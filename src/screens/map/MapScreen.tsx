@@ -47,14 +47,21 @@ export function MapScreen() {
       </PointMap>
       <MapTopBar>
         <MapSearchBar />
-        <SyncBanner
-          offlineDetail={
-            hasActiveTrack ? 'your track is saved on this phone' : undefined
-          }
-        />
-        <TileFailureBanner />
-        <DraftsBanner style={shadows.card} />
-        {sketch ? <SketchMapButtons /> : <AddPointButton />}
+        {/* On a small screen, banners would cover the crosshair. */}
+        {sketch ? (
+          <SketchMapButtons />
+        ) : (
+          <>
+            <SyncBanner
+              offlineDetail={
+                hasActiveTrack ? 'your track is saved on this phone' : undefined
+              }
+            />
+            <TileFailureBanner />
+            <DraftsBanner style={shadows.card} />
+            <AddPointButton />
+          </>
+        )}
       </MapTopBar>
       <MapBottomBar
         onLayout={event => {

@@ -3,10 +3,10 @@ import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon, type IconName} from '../../components/Icon';
 import {PressableSurface} from '../../components/PressableSurface';
-import {radius, shadows, spacing} from '../../styles/theme';
+import {radius, shadows, sizes, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/themeContext';
 
-const BUTTON_WIDTH = 72;
+const MAX_WIDTH = 372;
 
 export function MapToolbar({children}: {children: ReactNode}) {
   return (
@@ -50,7 +50,7 @@ export function MapToolbarButton({
         variant="label"
         color={color}
         isCentered
-        numberOfLines={2}
+        numberOfLines={1}
         allowFontScaling={false}
         style={styles.label}>
         {label}
@@ -63,18 +63,20 @@ const useStyles = createThemedStyles(colors => ({
   toolbar: {
     flexDirection: 'row',
     alignSelf: 'center',
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: MAX_WIDTH,
     padding: 6,
     borderRadius: radius.sheet - 2,
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
   button: {
-    width: BUTTON_WIDTH,
-    flexShrink: 1,
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 54,
+    paddingHorizontal: 2,
     paddingVertical: spacing.xs,
     borderRadius: radius.card,
   },

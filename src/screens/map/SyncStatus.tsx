@@ -5,7 +5,7 @@ import {OfflineBanner} from '../../components/OfflineBanner';
 import {usePointSyncStatus} from '../../hooks/usePoints';
 import {useIsOnline} from '../../hooks/useRuntime';
 import {getErrorMessage} from '../../services/api/errorMessages';
-import {radius, shadows, spacing} from '../../styles/theme';
+import {BAR_MAX_FONT_SCALE, radius, shadows, spacing} from '../../styles/theme';
 import {createThemedStyles, useTheme} from '../../styles/themeContext';
 
 interface SyncBannerProps {
@@ -46,7 +46,10 @@ export function SyncBanner({offlineDetail}: SyncBannerProps) {
       aria-label="Loading your map"
       style={styles.pill}>
       <ActivityIndicator aria-hidden color={colors.primary} />
-      <AppText variant="labelStrong" style={styles.text}>
+      <AppText
+        variant="labelStrong"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        style={styles.text}>
         Loading your map…
       </AppText>
     </View>

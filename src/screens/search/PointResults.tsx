@@ -73,5 +73,5 @@ export function PointResults({
 }
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.md, paddingTop: spacing.xs},
+  header: {gap: spacing.md, paddingVertical: spacing.xs},
 });

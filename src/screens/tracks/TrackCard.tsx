@@ -35,7 +35,7 @@ export function TrackCard({track}: {track: TrackSummary}) {
             <Icon name="route" color="primary" />
           </View>
           <View style={styles.titles}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
+            <AppText variant="bodyStrong" numberOfLines={3}>
               {track.name}
             </AppText>
             <AppText variant="label" color="textSecondary">

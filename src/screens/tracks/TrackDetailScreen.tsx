@@ -138,7 +138,7 @@ export function TrackDetailScreen({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  routeArea: {flex: 1, backgroundColor: colors.surfaceMuted},
+  routeArea: {flex: 1},
   fill: {flexGrow: 1},
   facts: {backgroundColor: colors.surface, ...shadows.card},
   factsContent: {gap: spacing.lg, padding: spacing.lg},

@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {useMapActions, useMapState} from '../../../hooks/useMap';
 import {
@@ -17,9 +16,10 @@ import {
   moveVertex,
   removeVertex,
 } from '../../../utils/sketch/vertices';
+import {MapPanelContent} from '../MapPanel';
 import {OutlineStats} from './OutlineStats';
 import type {ToolProps} from './toolProps';
-import {MAIN_BUTTON_STYLE, ToolRow} from './ToolRow';
+import {ToolButton, ToolRow} from './ToolRow';
 
 /** Offers Move and Remove for the vertex under the crosshair, and Add anywhere else. */
 function VertexButtons({outline, doneButton}: ToolProps) {
@@ -35,27 +35,25 @@ function VertexButtons({outline, doneButton}: ToolProps) {
 
   if (heldVertex) {
     return (
-      <Button
+      <ToolButton
         label="Place corner"
         icon="check"
         onPress={() =>
           replaceOutline(outline, moveVertex(outline, heldVertex, getCursor()))
         }
-        style={MAIN_BUTTON_STYLE}
       />
     );
   }
   if (!vertex) {
     return (
       <>
-        <Button
+        <ToolButton
           label="Add corner"
           icon="add"
           isDisabled={!viewport}
           onPress={() =>
             replaceOutline(outline, insertVertex(outline, getCursor()))
           }
-          style={MAIN_BUTTON_STYLE}
         />
         {doneButton}
       </>
@@ -72,12 +70,11 @@ function VertexButtons({outline, doneButton}: ToolProps) {
         }
         onPress={() => replaceOutline(outline, removeVertex(outline, vertex))}
       />
-      <Button
+      <ToolButton
         label="Move"
         accessibilityLabel="Move corner"
         icon="open-with"
         onPress={() => holdVertex(vertex)}
-        style={MAIN_BUTTON_STYLE}
       />
       {doneButton}
     </>
@@ -96,7 +93,10 @@ export function AdjustTool(props: ToolProps) {
   );
   return (
     <>
-      <OutlineStats outline={adjustedOutline} />
+      <MapPanelContent>
+        {props.notice}
+        <OutlineStats outline={adjustedOutline} />
+      </MapPanelContent>
       <ToolRow
         canUndo={isHolding || hasHistory}
         onUndo={isHolding ? () => holdVertex(null) : undoAdjustment}>

@@ -1,13 +1,13 @@
 import {useMemo} from 'react';
-import {Button} from '../../../components/Button';
 import {useMapActions, useMapState} from '../../../hooks/useMap';
 import {useSketchActions} from '../../../hooks/useSketch';
 import {appendVertex} from '../../../utils/sketch/vertices';
+import {MapPanelContent} from '../MapPanel';
 import {OutlineStats} from './OutlineStats';
 import type {ToolProps} from './toolProps';
-import {MAIN_BUTTON_STYLE, ToolRow} from './ToolRow';
+import {ToolButton, ToolRow} from './ToolRow';
 
-export function DrawTool({outline, doneButton}: ToolProps) {
+export function DrawTool({outline, notice, doneButton}: ToolProps) {
   const {addCorner, removeLastCorner} = useSketchActions();
   const {getMapCenter} = useMapActions();
   const cursor = useMapState(state => state.viewport?.center);
@@ -17,16 +17,18 @@ export function DrawTool({outline, doneButton}: ToolProps) {
   );
   return (
     <>
-      <OutlineStats outline={drawnOutline} />
+      <MapPanelContent>
+        {notice}
+        <OutlineStats outline={drawnOutline} />
+      </MapPanelContent>
       <ToolRow
         canUndo={Boolean(outline[0]?.vertices.length)}
         onUndo={removeLastCorner}>
-        <Button
+        <ToolButton
           label="Add corner"
           icon="add"
           isDisabled={!cursor}
           onPress={() => addCorner(getMapCenter()!)}
-          style={MAIN_BUTTON_STYLE}
         />
         {doneButton}
       </ToolRow>

@@ -44,7 +44,7 @@ async function startSketch(method) {
   await pressButton(method);
   const fetchPoints = async () =>
     (await user.api({url: `/owners/${user.id}/points`})).points;
-  return {...app, backend, fetchPoints};
+  return {...app, backend, user, fetchPoints};
 }
 
 async function drawCorners(positions) {
@@ -172,6 +172,18 @@ test('a spot keeps the crosshair position from before it was named', async () =>
   expect(await fetchPoints()).toMatchObject([
     {geometry: {coordinates: [5, 52]}},
   ]);
+});
+
+test('a new point is drawn although Mine was hidden', async () => {
+  const {runtime, user} = await startSketch('Place a spot');
+  const {mapSettingsStore} = await runtime.getWorkspace(user.id);
+  mapSettingsStore.setState({hiddenOwnerIds: [user.id]});
+  panMap(GATE_VIEW);
+
+  await pressButton('Save spot here');
+  await submitName('Gate');
+
+  await waitFor(() => expect(getSymbolsByLabel()).toHaveProperty(['Gate']));
 });
 
 test("a moved corner is saved over someone's edit of an item", async () => {

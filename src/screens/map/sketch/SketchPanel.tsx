@@ -1,7 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
-import {AppText} from '../../../components/AppText';
-import {Banner, ErrorBanner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {NameDialog} from '../../../components/NameDialog';
 import {SheetHeader} from '../../../components/Sheet';
@@ -13,7 +11,6 @@ import {useSketchActions, useSketchState} from '../../../hooks/useSketch';
 import {useSketchSaving} from '../../../hooks/useSketchSaving';
 import {showErrorToast} from '../../../services/toast';
 import type {Sketch} from '../../../store/sketchStore';
-import {BAR_MAX_FONT_SCALE} from '../../../styles/theme';
 import type {PointCreate} from '../../../types/api';
 import {MAX_POINT_NAME_LENGTH} from '../../../utils/pointRules';
 import {findCrossing} from '../../../utils/sketch/crossing';
@@ -23,17 +20,12 @@ import {
   measureOutline,
   MIN_RING_VERTEX_COUNT,
 } from '../../../utils/sketch/outline';
-import {MapPanel} from '../MapPanel';
+import {MapPanel, MapPanelActions, MapPanelContent} from '../MapPanel';
 import {AdjustTool} from './AdjustTool';
 import {DrawTool} from './DrawTool';
+import {SketchNotice} from './SketchNotice';
+import {ToolButton} from './ToolRow';
 import {WalkTool} from './WalkTool';
-
-const HINTS: Record<Sketch['tool'], string> = {
-  place: 'Move the map until the crosshair is on the spot.',
-  draw: 'Move the map to put the crosshair on each corner.',
-  walk: 'Start at a corner and walk around the edge.',
-  adjust: 'Put the crosshair on a corner to move or remove it.',
-};
 
 export function SketchPanel({sketch}: {sketch: Sketch}) {
   const {tool, outline, original} = sketch;
@@ -42,7 +34,6 @@ export function SketchPanel({sketch}: {sketch: Sketch}) {
   const {getMapCenter} = useMapActions();
   const {formatArea} = useFormatters();
   const saving = useSketchSaving(sketch);
-  const hasCrossing = useSketchState(state => state.crossing !== null);
   const isAdjusted = useSketchState(state => state.undoStack.length > 0);
   const isMapReady = useMapState(state => state.center !== null);
   // Fixed when the dialog opens, because a keyboard can shift the map's centre.
@@ -91,45 +82,43 @@ export function SketchPanel({sketch}: {sketch: Sketch}) {
 
   useBackButton(useIsFocused(), cancelSketch);
 
+  const notice = (
+    <SketchNotice
+      tool={tool}
+      error={kind === 'area' && !isNaming ? saving.error : null}
+      onRetry={finishSketch}
+    />
+  );
   const doneButton = (
     <Button
-      label={kind === 'spot' ? 'Save spot here' : 'Done'}
-      variant={kind === 'spot' ? 'primary' : 'outline'}
-      isDisabled={
-        kind === 'spot' ? !isMapReady : vertexCount < MIN_RING_VERTEX_COUNT
-      }
+      label="Done"
+      variant="outline"
+      shape="compact"
+      isDisabled={vertexCount < MIN_RING_VERTEX_COUNT}
       isBusy={saving.isPending}
       onPress={finishSketch}
     />
   );
-  const toolProps = {outline, doneButton};
+  const toolProps = {outline, notice, doneButton};
   return (
-    <MapPanel
-      accessibilityLabel="Shape editor"
-      header={
-        <SheetHeader
-          title={`${original ? 'Edit' : 'New'} ${kind}`}
-          onClose={cancelSketch}
-        />
-      }>
-      {hasCrossing ? (
-        <Banner
-          icon="error-outline"
-          tone="error"
-          message="The outline crosses itself at the pin. Move or remove a corner next to it."
-        />
-      ) : (
-        <AppText
-          variant="label"
-          color="textSecondary"
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-          {HINTS[tool]}
-        </AppText>
+    <MapPanel accessibilityLabel="Shape editor">
+      <SheetHeader
+        title={`${original ? 'Edit' : 'New'} ${kind}`}
+        onClose={cancelSketch}
+      />
+      {tool === 'place' && (
+        <>
+          <MapPanelContent>{notice}</MapPanelContent>
+          <MapPanelActions>
+            <ToolButton
+              label="Save spot here"
+              isDisabled={!isMapReady}
+              isBusy={saving.isPending}
+              onPress={finishSketch}
+            />
+          </MapPanelActions>
+        </>
       )}
-      {kind === 'area' && !isNaming && (
-        <ErrorBanner error={saving.error} onRetry={finishSketch} />
-      )}
-      {tool === 'place' && doneButton}
       {tool === 'draw' && <DrawTool {...toolProps} />}
       {tool === 'walk' && <WalkTool {...toolProps} isSuspended={isNaming} />}
       {tool === 'adjust' && <AdjustTool {...toolProps} />}

@@ -1,7 +1,8 @@
-import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import type {ComponentProps, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
-import {spacing} from '../../../styles/theme';
+import {MapPanelActions} from '../MapPanel';
 
 interface ToolRowProps {
   canUndo: boolean;
@@ -12,7 +13,7 @@ interface ToolRowProps {
 /** Undo, followed by the buttons of a tool. */
 export function ToolRow({canUndo, onUndo, children}: ToolRowProps) {
   return (
-    <View style={styles.row}>
+    <MapPanelActions>
       <IconButton
         icon="undo"
         accessibilityLabel="Undo"
@@ -21,18 +22,13 @@ export function ToolRow({canUndo, onUndo, children}: ToolRowProps) {
         onPress={onUndo}
       />
       {children}
-    </View>
+    </MapPanelActions>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  mainButton: {flexGrow: 1},
-});
+/** A tool's main action, which fills the rest of its row. */
+export function ToolButton(props: ComponentProps<typeof Button>) {
+  return <Button {...props} shape="compact" style={styles.button} />;
+}
 
-export const MAIN_BUTTON_STYLE = styles.mainButton;
+const styles = StyleSheet.create({button: {flex: 1}});

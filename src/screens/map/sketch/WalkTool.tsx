@@ -1,8 +1,10 @@
 import {useKeepAwake} from 'expo-keep-awake';
 import {useRef, useState} from 'react';
 import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {useLocationAccess} from '../../../hooks/useLocationPermission';
+import {
+  LOCATION_UNAVAILABLE_TITLE,
+  useLocationAccess,
+} from '../../../hooks/useLocationPermission';
 import {useMapActions} from '../../../hooks/useMap';
 import {useSketchActions} from '../../../hooks/useSketch';
 import {useWatchedPosition} from '../../../hooks/useWatchedPosition';
@@ -13,9 +15,10 @@ import {
   sampleFix,
   type SamplerState,
 } from '../../../utils/tracking/sampler';
+import {MapPanelContent} from '../MapPanel';
 import {OutlineStats} from './OutlineStats';
 import type {ToolProps} from './toolProps';
-import {MAIN_BUTTON_STYLE, ToolRow} from './ToolRow';
+import {ToolButton, ToolRow} from './ToolRow';
 
 /** While mounted, keeps the screen on and adds a corner each time the user has moved. */
 function BoundaryRecorder() {
@@ -46,7 +49,7 @@ function BoundaryRecorder() {
       <Banner
         icon="gps-off"
         tone="warning"
-        message="Location unavailable on this device"
+        message={LOCATION_UNAVAILABLE_TITLE}
       />
     );
   }
@@ -54,7 +57,7 @@ function BoundaryRecorder() {
     <Banner
       icon="directions-walk"
       tone="accent"
-      message="Recording. Keep Hedgerow open as you walk."
+      message="Keep Hedgerow open as you walk."
     />
   ) : (
     <Banner icon="gps-not-fixed" message="Waiting for a good GPS signal…" />
@@ -66,7 +69,12 @@ interface WalkToolProps extends ToolProps {
   isSuspended: boolean;
 }
 
-export function WalkTool({outline, doneButton, isSuspended}: WalkToolProps) {
+export function WalkTool({
+  outline,
+  notice,
+  doneButton,
+  isSuspended,
+}: WalkToolProps) {
   const {removeLastCorner} = useSketchActions();
   const {requestAccess} = useLocationAccess();
   const [isWalking, setIsWalking] = useState(false);
@@ -81,14 +89,15 @@ export function WalkTool({outline, doneButton, isSuspended}: WalkToolProps) {
 
   return (
     <>
-      {isWalking && !isSuspended && <BoundaryRecorder />}
-      <OutlineStats outline={outline} />
+      <MapPanelContent>
+        {isWalking && !isSuspended ? <BoundaryRecorder /> : notice}
+        <OutlineStats outline={outline} />
+      </MapPanelContent>
       <ToolRow canUndo={hasCorners} onUndo={removeLastCorner}>
-        <Button
+        <ToolButton
           label={isWalking ? 'Pause' : startLabel}
           icon={isWalking ? 'pause' : 'directions-walk'}
           onPress={toggleWalking}
-          style={MAIN_BUTTON_STYLE}
         />
         {doneButton}
       </ToolRow>

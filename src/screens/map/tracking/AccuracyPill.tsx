@@ -8,7 +8,12 @@ import {
   useWatchedPosition,
   type WatchedPosition,
 } from '../../../hooks/useWatchedPosition';
-import {radius, shadows, spacing} from '../../../styles/theme';
+import {
+  BAR_MAX_FONT_SCALE,
+  radius,
+  shadows,
+  spacing,
+} from '../../../styles/theme';
 import {createThemedStyles} from '../../../styles/themeContext';
 import {MAX_ACCURACY_M} from '../../../utils/tracking/sampler';
 
@@ -41,7 +46,10 @@ export function AccuracyPill() {
           size={16}
           color={isAccurate ? 'accentText' : 'warningText'}
         />
-        <AppText variant="labelStrong" style={styles.text}>
+        <AppText
+          variant="labelStrong"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.text}>
           {text}
         </AppText>
       </View>

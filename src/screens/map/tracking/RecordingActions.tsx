@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {NameDialog} from '../../../components/NameDialog';
 import {useDialogs} from '../../../hooks/useDialogs';
@@ -12,6 +12,7 @@ import type {LocalTrack} from '../../../services/tracking/localTracks';
 import {spacing} from '../../../styles/theme';
 import {formatDuration} from '../../../utils/formatting';
 import {MAX_TRACK_NAME_LENGTH} from '../../../utils/tracking/recording';
+import {MapPanelActions} from '../MapPanel';
 
 /** Pause, Resume, Stop with its name prompt, and Discard. */
 export function RecordingActions({track}: {track: LocalTrack}) {
@@ -58,14 +59,15 @@ export function RecordingActions({track}: {track: LocalTrack}) {
   }
 
   return (
-    <View style={styles.actions}>
-      <View style={styles.row}>
+    <>
+      <MapPanelActions>
         {state === 'recording' ? (
           <Button
             label="Pause"
             icon="pause"
             variant="outline"
             onPress={() => recorder.pauseTrack().catch(showErrorToast)}
+            shape="compact"
             style={styles.button}
           />
         ) : (
@@ -75,6 +77,7 @@ export function RecordingActions({track}: {track: LocalTrack}) {
             variant="outline"
             isDisabled={pauseReason === 'full' || resume.isPending}
             onPress={() => resume.mutate()}
+            shape="compact"
             style={styles.button}
           />
         )}
@@ -82,14 +85,17 @@ export function RecordingActions({track}: {track: LocalTrack}) {
           label="Stop"
           icon="stop"
           onPress={() => stopTrack().catch(showErrorToast)}
+          shape="compact"
           style={styles.button}
         />
-      </View>
+      </MapPanelActions>
       {state === 'paused' && (
         <Button
           label="Discard track"
           icon="delete-outline"
           variant="text"
+          shape="pill"
+          style={styles.discardButton}
           onPress={() =>
             confirmDiscard(
               'Discard this track?',
@@ -108,12 +114,15 @@ export function RecordingActions({track}: {track: LocalTrack}) {
           onClose={() => setIsNaming(false)}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: {gap: spacing.xs},
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  button: {flexGrow: 1, minWidth: '45%'},
+  button: {flex: 1},
+  discardButton: {
+    alignSelf: 'center',
+    marginTop: spacing.xs,
+    marginBottom: -spacing.md,
+  },
 });

@@ -8,9 +8,8 @@ import {MAX_ACCURACY_M} from '../../../utils/tracking/sampler';
 const PAUSE_MESSAGES: Record<PauseReason, string | null> = {
   user: null,
   interrupted:
-    'Recording stopped when Hedgerow closed. Your track so far is safe: resume it, or stop to save it.',
-  permission:
-    'Recording paused because precise location was turned off. Your track so far is safe.',
+    'Recording stopped when Hedgerow closed. Your track so far is safe.',
+  permission: 'Precise location was turned off. Your track so far is safe.',
   full: 'This track has reached its maximum length. Stop to save it, then start a new one.',
 };
 

@@ -14,7 +14,7 @@ import type {LocalTrack} from '../../../services/tracking/localTracks';
 import {BAR_MAX_FONT_SCALE, spacing} from '../../../styles/theme';
 import {formatDuration} from '../../../utils/formatting';
 import {RecordingStateLabel} from '../../tracks/RecordingStateLabel';
-import {MapPanel} from '../MapPanel';
+import {MapPanel, MapPanelContent} from '../MapPanel';
 import {useAccuracyText} from './AccuracyPill';
 import {RecordingActions} from './RecordingActions';
 import {RecordingNotice} from './RecordingNotice';
@@ -37,35 +37,34 @@ function OpenPanel({track}: {track: LocalTrack}) {
   useBackButton(isFocused && !isCovered, hidePanel);
 
   return (
-    <MapPanel
-      accessibilityLabel="Track recording"
-      header={
-        <View style={styles.header}>
-          <RecordingStateLabel recording={recording} />
-          <AppText
-            variant="label"
-            color="textSecondary"
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-            style={styles.accuracy}>
-            {accuracyText ??
-              (recording.state === 'recording' && 'Waiting for GPS…')}
-          </AppText>
-          <IconButton
-            icon="expand-more"
-            accessibilityLabel="Show map tools"
-            variant="muted"
-            onPress={hidePanel}
-          />
-        </View>
-      }>
-      <RecordingNotice recording={recording} position={position} />
-      <StatRow
-        variant="live"
-        stats={[
-          {label: 'Distance', value: formatDistance(recording.distanceM)},
-          {label: 'Time', value: formatDuration(durationSec)},
-        ]}
-      />
+    <MapPanel accessibilityLabel="Track recording">
+      <View style={styles.header}>
+        <RecordingStateLabel recording={recording} />
+        <AppText
+          variant="label"
+          color="textSecondary"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.accuracy}>
+          {accuracyText ??
+            (recording.state === 'recording' && 'Waiting for GPS…')}
+        </AppText>
+        <IconButton
+          icon="expand-more"
+          accessibilityLabel="Show map tools"
+          variant="muted"
+          onPress={hidePanel}
+        />
+      </View>
+      <MapPanelContent>
+        <RecordingNotice recording={recording} position={position} />
+        <StatRow
+          variant="live"
+          stats={[
+            {label: 'Distance', value: formatDistance(recording.distanceM)},
+            {label: 'Time', value: formatDuration(durationSec)},
+          ]}
+        />
+      </MapPanelContent>
       <RecordingActions track={track} />
     </MapPanel>
   );
