@@ -80,6 +80,17 @@ test('their photo survives my additions and removals', () => {
   expect(merged.fields[0].value).toEqual(['kept', 'theirs', 'mine']);
 });
 
+test('a media field that both changed is reported with both lists', () => {
+  const {conflicts} = mergeValues(
+    {photos: ['kept']},
+    {photos: ['kept', 'mine']},
+    {photos: ['theirs']},
+  );
+  expect(conflicts).toMatchObject([
+    {mine: ['kept', 'mine'], theirs: ['theirs']},
+  ]);
+});
+
 test('my order applies, followed by their new field', () => {
   const {merged} = mergeValues(
     {first: '1', second: '2'},

@@ -93,18 +93,17 @@ export function mergePointContent(
     {label, type, value: myValue}: PointField,
     theirValue: FieldValue | undefined,
   ): FieldValue {
-    if ([baseValue, myValue].some(Array.isArray)) {
-      return mergeMediaIds(
-        toIdList(baseValue),
-        toIdList(myValue),
-        toIdList(theirValue),
-      );
-    }
-    if (theirValue !== undefined && myValue === baseValue) {
+    if (theirValue !== undefined && areValuesEqual(myValue, baseValue)) {
       return theirValue;
     }
     recordConflict(baseValue, {label, type, mine: myValue, theirs: theirValue});
-    return myValue;
+    return [baseValue, myValue].some(Array.isArray)
+      ? mergeMediaIds(
+          toIdList(baseValue),
+          toIdList(myValue),
+          toIdList(theirValue),
+        )
+      : myValue;
   }
 
   function mergeField(id: string): PointField | undefined {

@@ -34,6 +34,11 @@ function ConflictCard({label, type, mine, theirs}: ValueConflict) {
           </View>
         ))}
       </View>
+      {Array.isArray(mine) && Array.isArray(theirs) && (
+        <AppText variant="label" color="textSecondary">
+          Overwrite keeps what each of you added.
+        </AppText>
+      )}
     </View>
   );
 }
