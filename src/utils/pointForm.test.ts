@@ -2,6 +2,7 @@ import {
   convertServerErrors,
   copyFieldInputs,
   createFormValues,
+  describeInvalidInputs,
   parseFormValues,
 } from './pointForm';
 
@@ -49,4 +50,17 @@ test('copied input fills the item with the same label, or adds one', () => {
     targetCrop: 'Wheat',
     moisture: '1.234',
   });
+});
+
+test.each([
+  [{inputs: {yield: 'Invalid.'}}, '“Yield”'],
+  [{inputs: {yield: 'Invalid.', crop: 'Invalid.'}}, '“Crop” and 1 more'],
+  [{name: 'Invalid.'}, 'the name'],
+])('the errors %j are described as %s', (errors, expected) => {
+  const fields = [
+    {id: 'crop', label: 'Crop'},
+    {id: 'yield', label: 'Yield'},
+  ];
+
+  expect(describeInvalidInputs({fields}, errors)).toBe(expected);
 });

@@ -210,3 +210,19 @@ export function replaceFormAttachment(
   ]);
   return {...values, inputs: Object.fromEntries(entries)};
 }
+
+/** Names the first invalid input, which may be scrolled out of view, and counts the others. */
+export function describeInvalidInputs(
+  {fields}: PointFormValues,
+  errors: PointFormErrors,
+): string {
+  const [firstName, ...otherNames] = [
+    ...(errors.name ? ['the name'] : []),
+    ...fields
+      .filter(({id}) => errors.inputs?.[id])
+      .map(({label}) => `“${label}”`),
+  ];
+  return otherNames.length > 0
+    ? `${firstName} and ${otherNames.length} more`
+    : (firstName ?? 'the items');
+}

@@ -7,6 +7,7 @@ import {useIsOnline} from '../../../hooks/useRuntime';
 import {hasErrorCode} from '../../../services/api/apiError';
 import {spacing} from '../../../styles/theme';
 import type {CachedPoint} from '../../../types/point';
+import {describeInvalidInputs} from '../../../utils/pointForm';
 import {canEditPoint} from '../../../utils/pointRules';
 
 interface SaveStatusProps {
@@ -18,7 +19,7 @@ interface SaveStatusProps {
 }
 
 function StatusBanner({
-  editor: {saveError, errors, upload, submitForm},
+  editor: {saveError, values, errors, upload, submitForm},
   role,
   isDraftRestored,
   onChooseTarget,
@@ -36,13 +37,13 @@ function StatusBanner({
       <Banner
         icon="error-outline"
         tone="error"
-        message={`${reason} Your text is kept.`}
+        message={`${reason} Move your changes?`}
         action={{label: 'Move', onPress: onChooseTarget}}
       />
     );
   }
   if (Object.keys(errors).length > 0) {
-    const message = 'Not saved. Check the items marked in red.';
+    const message = `Not saved. Check ${describeInvalidInputs(values, errors)}.`;
     return <Banner icon="error-outline" tone="error" message={message} />;
   }
   const isBlockedOffline = hasErrorCode(saveError, 'offline');
