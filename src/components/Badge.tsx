@@ -17,7 +17,11 @@ export function Badge({label, tone = 'neutral', icon}: BadgeProps) {
   return (
     <View style={[styles.badge, {backgroundColor: colors[background]}]}>
       {icon && <Icon name={icon} size={16} color={foreground} />}
-      <AppText variant="labelStrong" color={foreground} style={styles.label}>
+      <AppText
+        variant="labelStrong"
+        color={foreground}
+        numberOfLines={2}
+        style={styles.label}>
         {label}
       </AppText>
     </View>

@@ -5,7 +5,7 @@ import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {PressableSurface} from './PressableSurface';
 
-const MIN_TEXT_WIDTH = 88;
+const MIN_TEXT_WIDTH = 120;
 
 export interface ListRowProps extends Pick<
   PressableProps,

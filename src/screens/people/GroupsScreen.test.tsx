@@ -93,7 +93,7 @@ test('a member can leave a group, and cannot manage it', async () => {
   const ben = await createFriend(backend, user, 'Ben');
   await createGroup(ben, 'Cluster', [user], 'viewer');
   await openGroups(/Cluster/);
-  await screen.findByText(/Members can view their map/);
+  await screen.findByText(/Members can view .+'s map/);
   expect(screen.queryByText('Add members')).toBeNull();
 
   await pressButton('Leave group');

@@ -22,8 +22,8 @@ export function JoinedGroup({group, onLeft}: JoinedGroupProps) {
   const {formatCount} = useFormatters();
   const {mutate: removeMember, isPending} = useRemoveMember(group.id, onLeft);
   const access = group.role
-    ? `Members can ${ROLE_VERBS[group.role]} their map.`
-    : "It doesn't give access to their whole map.";
+    ? `Members can ${ROLE_VERBS[group.role]} ${group.owner.displayName}'s map.`
+    : `It doesn't give access to ${group.owner.displayName}'s whole map.`;
 
   async function confirmLeaving(): Promise<void> {
     const isConfirmed = await confirmAction({

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {RowGroup} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
@@ -99,13 +100,15 @@ function MemberRow({group, member}: {group: Group; member: UserSummary}) {
       title={member.displayName}
       leading={<Avatar user={member} />}
       trailing={
-        <IconButton
-          icon="remove-circle-outline"
-          accessibilityLabel={`Remove ${member.displayName}`}
-          color="textSecondary"
-          isDisabled={isPending}
-          onPress={confirmRemoval}
-        />
+        <View style={styles.removeButton}>
+          <IconButton
+            icon="remove-circle-outline"
+            accessibilityLabel={`Remove ${member.displayName}`}
+            color="textSecondary"
+            isDisabled={isPending}
+            onPress={confirmRemoval}
+          />
+        </View>
       }
     />
   );
@@ -140,3 +143,8 @@ export function OwnGroup({group, onDeleted}: OwnGroupProps) {
     </PeopleScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the icon, inside its 44-point target, with the chevrons.
+  removeButton: {marginRight: -10},
+});

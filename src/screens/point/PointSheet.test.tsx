@@ -79,7 +79,7 @@ test('an editor restores an earlier value from the history', async () => {
   await (await runtime.getWorkspace(user.id)).pointSync.syncPoints();
 
   fireEvent.press(screen.getByRole('tab', {name: 'History'}));
-  await pressButton('Restore this value: Wheat');
+  await pressButton('Restore old value: Wheat');
   await pressButton('Restore');
 
   await screen.findByText('Restored');

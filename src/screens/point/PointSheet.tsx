@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   overview: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
 });

@@ -5,6 +5,7 @@ const MESSAGES: Record<string, string> = {
   unreachable: "Couldn't reach Hedgerow. Check your connection and try again.",
   timeout: 'The connection is too slow. Try again.',
   service_unavailable: "Hedgerow isn't available right now. Try again soon.",
+  internal_error: 'Something went wrong on the server.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   token_invalid: 'Sign in again to continue.',
   invalid_credentials: "That e-mail and password don't match.",

@@ -80,8 +80,12 @@ export const FieldEditor = memo(function FieldEditor(props: FieldEditorProps) {
 });
 
 const styles = StyleSheet.create({
-  // The buttons' 44-point targets already separate the items.
-  item: {marginTop: -spacing.md},
-  heading: {flexDirection: 'row', alignItems: 'flex-end'},
-  label: {flex: 1, paddingBottom: 6},
+  // The buttons' 44-point targets add to the gap between the items.
+  item: {marginTop: -spacing.xs},
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.sm,
+  },
+  label: {flex: 1, paddingVertical: 6},
 });

@@ -99,8 +99,8 @@ export function ChangeRow({point, change, currentLabel}: ChangeRowProps) {
         )}
         {restoreChanges && (
           <Button
-            label="Restore this value"
-            accessibilityLabel={`Restore this value: ${oldExcerpt}`}
+            label="Restore old value"
+            accessibilityLabel={`Restore old value: ${oldExcerpt}`}
             icon="restore"
             variant="text"
             shape="pill"

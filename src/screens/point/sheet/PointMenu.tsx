@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {OverflowMenu, type MenuAction} from '../../../components/OverflowMenu';
 import {useDialogs} from '../../../hooks/useDialogs';
-import {useFormatters} from '../../../hooks/useFormatters';
 import {useDeletePoint} from '../../../hooks/usePointMutations';
 import {useIsSketching, useSketchActions} from '../../../hooks/useSketch';
 import {showErrorToast, showToast} from '../../../services/toast';
@@ -13,7 +12,6 @@ import {RenamePointDialog} from './RenamePointDialog';
 export function PointMenu({point}: {point: CachedPoint}) {
   const navigation = useNavigation();
   const {confirmAction} = useDialogs();
-  const {formatCount} = useFormatters();
   const {mutateAsync: deletePoint} = useDeletePoint(point.id);
   const {startEditSketch} = useSketchActions();
   const isSketching = useIsSketching();
@@ -29,7 +27,7 @@ export function PointMenu({point}: {point: CachedPoint}) {
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: `Delete “${point.name}”?`,
-      message: `The ${point.kind}, its ${formatCount(point.fields.length, 'item')}, its posts and its history are deleted for everyone. This can't be undone.`,
+      message: `The ${point.kind}, its items, its posts and its history are deleted for everyone. This can't be undone.`,
       confirmLabel: `Delete ${point.kind}`,
       isDestructive: true,
     });
