@@ -1,7 +1,9 @@
 import {createUser} from '../../dev/testing/seeding';
+import {API_URL} from '../support/addresses';
 import {captureState} from '../support/captureState';
 import {expect, server, test} from '../support/fixtures';
 import {failRequests, goOffline, stallRequests} from '../support/network';
+import {signInAtProvider} from '../support/peopleScreens';
 
 async function submitCredentials(page, buttonName, {email, password}) {
   await page.getByRole('textbox', {name: 'E-mail'}).fill(email);
@@ -35,6 +37,21 @@ test('sign in after the session expired', async ({openApp, demo}) => {
   });
   await expect(page.getByText(/You were signed out/)).toBeVisible();
   await captureState(page, 'auth/sign-in-expired');
+});
+
+test('single sign-on', async ({openApp, demo}) => {
+  const page = await openApp();
+  await signInAtProvider(page, demo.owner.email, 'Continue with Farm ID');
+  await captureState(
+    page,
+    'auth/sso-email-taken',
+    page.getByText(/Sign in with its password/),
+  );
+});
+
+test('single sign-on that the server no longer knows', async ({page}) => {
+  await page.goto(`${API_URL}/auth/sso/callback?state=unknown`);
+  await captureState(page, 'auth/sso-expired');
 });
 
 test('register', async ({openApp, demo}) => {

@@ -2,6 +2,8 @@ import {
   buildField,
   createArea,
   createGrantee,
+  createShare,
+  createSpot,
   createUser,
 } from '../../dev/testing/seeding';
 import {deletePoint, updatePoint} from '../../src/services/api/points';
@@ -14,6 +16,7 @@ import {
   stallRequests,
 } from '../support/network';
 import {
+  expandPointSheet,
   getButton,
   getTextbox,
   openPointEditor,
@@ -22,6 +25,8 @@ import {
 
 const LONG_NAME =
   'The long meadow beside the old mill race, below the church and behind the dairy';
+const LONG_NOTE =
+  'The wet corner by the gate stood in water until March. Keep the sprayer off it after rain, and leave the headland for the beetle bank.';
 
 async function createTeam(name = 'Long Meadow') {
   const owner = await createUser(server, 'Oak Farm');
@@ -87,19 +92,72 @@ test('history', async ({openApp}) => {
   await changeCrop(team);
   const page = await openApp(team.editor);
   await openPointSheet(page, team.area.name);
+  await expandPointSheet(page, team.area.name);
   const endFailure = await failRequests(page, '/points/*/history');
-  // click() would scroll the opening sheet's clipped container, which no finger can.
-  await page.getByRole('tab', {name: 'History'}).dispatchEvent('click');
-  await captureState(page, 'point/history-error');
+  await page.getByRole('tab', {name: 'History'}).click();
+  await captureState(page, 'point/history-error', getButton(page, 'Retry'));
 
   await endFailure();
   const releaseRequests = await stallRequests(page, '/points/*/history');
-  await getButton(page, 'Retry').dispatchEvent('click');
+  await getButton(page, 'Retry').click();
   await captureState(page, 'point/history-loading');
 
   releaseRequests();
-  await expect(page.getByText('Crop changed')).toBeVisible();
-  await captureState(page, 'point/history');
+  const restoreButton = getButton(page, 'Restore old value: Winter wheat');
+  await captureState(page, 'point/history', restoreButton);
+
+  await restoreButton.click();
+  await captureState(page, 'point/history-restore');
+
+  await getButton(page, 'Cancel').click();
+  await page.getByRole('tab', {name: 'Details'}).click();
+  await goOffline(page);
+  await page.getByRole('tab', {name: 'History'}).click();
+  await captureState(page, 'point/history-offline', getButton(page, 'Retry'));
+});
+
+test('spot with a move and a long value in its history', async ({openApp}) => {
+  const {owner} = await createTeam(LONG_NAME);
+  const note = buildField('Notes', 'text', LONG_NOTE);
+  const spot = await createSpot(owner, {name: 'Trough', fields: [note]});
+  await updatePoint(owner.api, spot.id, {
+    version: spot.version,
+    geometry: {type: 'Point', coordinates: [5.001234, 52.000456]},
+    fields: [{...note, value: `Drained in May.\n${LONG_NOTE}`}],
+  });
+  const page = await openApp(owner);
+  await openPointSheet(page, 'Trough');
+  await captureState(page, 'point/sheet-spot');
+
+  await expandPointSheet(page, 'Trough');
+  await page.getByRole('tab', {name: 'History'}).click();
+  await captureState(
+    page,
+    'point/history-moved',
+    page.getByLabel(/^After: 52/),
+  );
+
+  // click() would scroll the sheet's clipped container, which no finger can.
+  await getButton(page, 'Show all').dispatchEvent('click');
+  await captureState(
+    page,
+    'point/history-long-value',
+    getButton(page, 'Show less'),
+  );
+});
+
+test('rename conflict', async ({openApp}) => {
+  const {owner, editor, area} = await createTeam();
+  const page = await openApp(editor);
+  await openPointSheet(page, area.name);
+  await getButton(page, 'More actions').click();
+  await page.getByRole('menuitem', {name: 'Rename'}).click();
+  await getTextbox(page, 'Name').fill('Top Field');
+  await updatePoint(owner.api, area.id, {version: 1, name: 'Mill Piece'});
+
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Reload')).toBeVisible();
+  await captureState(page, 'point/rename-conflict');
 });
 
 test('editor', async ({openApp}) => {
@@ -155,4 +213,15 @@ test('failed saves', async ({openApp}) => {
 
   await getButton(page, 'Move').click();
   await captureState(page, 'point/picker');
+});
+
+test('editor after the permission is lost', async ({openApp}) => {
+  const {owner, editor, area} = await createTeam();
+  const page = await openApp(editor);
+  await openPointEditor(page, area.name);
+  await getTextbox(page, 'Crop').fill('Winter oats');
+
+  await createShare(owner, editor, 'viewer');
+  await expect(page.getByText(/don't have permission/)).toBeVisible();
+  await captureState(page, 'point/editor-forbidden');
 });

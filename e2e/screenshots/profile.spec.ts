@@ -1,8 +1,10 @@
-import {createUser} from '../../dev/testing/seeding';
+import {uploadDocument} from '../../dev/testing/mediaSeeding';
+import {buildField, createArea, createUser} from '../../dev/testing/seeding';
 import {captureState} from '../support/captureState';
 import {expect, server, test} from '../support/fixtures';
 import {goOffline} from '../support/network';
 import {openProfile, pressButtons} from '../support/peopleScreens';
+import {getButton, openPointSheet} from '../support/pointScreens';
 
 test('profile', async ({openApp, demo}) => {
   const page = await openApp(demo.owner);
@@ -10,7 +12,11 @@ test('profile', async ({openApp, demo}) => {
   await expect(page.getByText('1 request')).toBeVisible();
   await captureState(page, 'profile/profile');
 
-  await pressButtons(page, 'Edit profile');
+  await pressButtons(page, 'Sign out');
+  await expect(page.getByText('Sign out?')).toBeVisible();
+  await captureState(page, 'profile/sign-out');
+
+  await pressButtons(page, 'Cancel', 'Edit profile');
   await captureState(page, 'profile/editor');
 
   await goOffline(page);
@@ -24,10 +30,16 @@ test('settings', async ({openApp, demo}) => {
   await openProfile(page, 'Settings');
   await captureState(page, 'profile/settings');
 
-  await page.getByText('Photos and files').scrollIntoViewIfNeeded();
-  await captureState(page, 'profile/settings-storage');
+  await captureState(
+    page,
+    'profile/settings-account',
+    getButton(page, 'Delete account'),
+  );
 
-  await pressButtons(page, 'About Hedgerow');
+  await pressButtons(page, 'Sign out other devices');
+  await captureState(page, 'profile/sign-out-others');
+
+  await pressButtons(page, 'Cancel', 'About Hedgerow');
   await captureState(page, 'profile/about');
 
   await pressButtons(page, 'Back', 'Change password', 'Save');
@@ -42,10 +54,28 @@ test('settings', async ({openApp, demo}) => {
   await captureState(page, 'profile/delete-account-confirmation');
 });
 
-test('password reset', async ({openApp}) => {
-  const {email} = await createUser(server, 'Hill Farm');
+test('storage', async ({openApp}) => {
+  const owner = await createUser(server, 'Oak Farm');
+  const report = await uploadDocument(owner);
+  const fields = [buildField('Reports', 'file', [report.id])];
+  const area = await createArea(owner, {fields});
+  const page = await openApp(owner);
+  await openPointSheet(page, area.name);
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', {name: /^Open /}).dispatchEvent('click');
+  await download;
+
+  await openProfile(page, 'Settings');
+  const clearButton = getButton(page, 'Clear photos and files');
+  await captureState(page, 'profile/settings-storage', clearButton);
+
+  await clearButton.click();
+  await captureState(page, 'profile/settings-storage-clear');
+});
+
+test('password reset', async ({openApp, demo}) => {
   const page = await openApp();
-  await page.getByRole('textbox', {name: 'E-mail'}).fill(email);
+  await page.getByRole('textbox', {name: 'E-mail'}).fill(demo.owner.email);
   await pressButtons(page, 'Forgot password?');
   await captureState(page, 'auth/forgot-password');
 

@@ -22,3 +22,11 @@ export async function savePointEditor(page) {
   await getButton(page, 'Save').click();
   await getButton(page, 'Save').waitFor({state: 'hidden'});
 }
+
+/** Drags the open sheet to its full height. */
+export async function expandPointSheet(page, name) {
+  await page.getByRole('heading', {name}).hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 60, {steps: 8});
+  await page.mouse.up();
+}
