@@ -4,7 +4,7 @@ import {availableParallelism} from 'node:os';
 import {requireServerPackages, settings} from './environment';
 import {buildTestDatabaseUrl} from './testServer';
 
-const JEST = 'jest --ci --maxWorkers=1 --workerIdleMemoryLimit=1500MB';
+const JEST = 'jest --ci --runInBand';
 
 /** Longest first, so that the cores finish together. */
 const STEPS: Record<string, string> = {
