@@ -19,6 +19,8 @@ VARIANTS = {
     "x and y": "X,Y,name,depth\n4.97,52.41,Château,1.5\n-4.98,52.42,Well,",
     "degrees and minutes": "name,gpsLat,lng (°),depth\nChâteau,52°24'36\"N,4.97 E,1.5\n"
     "Well,52° 25.2' N,4.98° W,",
+    "angles without marks": "name,lat,lon,depth\nChâteau,N52 24.600,E004 58.200,1.5\n"
+    "Well,52 25 12 N,4° 58.8 W,",
     "WKT": "WKT,name,depth\nPOINT (4.97 52.41),Château,1.5\nPOINT Z (-4.98 52.42 3),Well,",
 }
 
@@ -32,6 +34,13 @@ def test_variant_gives_the_clean_result(convert, content):
     assert result.get_fields(0) == [("depth", "number", "1.5")]
     assert result.get_fields(1) == [("depth", "number", None)]
     assert result.get_skips() == []
+
+
+@pytest.mark.parametrize("latitude", ["52 24", "52° 75' N", "N52 245"])
+def test_malformed_angle_is_skipped(convert, latitude):
+    result = convert(".csv", f"lat,lon\n52.1,5.1\n{latitude},5.1")
+
+    assert result.get_skips() == [(3, "invalid_geometry")]
 
 
 def test_rows_at_the_same_position_are_all_kept(convert):

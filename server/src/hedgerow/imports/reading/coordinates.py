@@ -5,10 +5,12 @@ import re
 from hedgerow.imports.conversion.numbers import normalize_number, parse_number
 
 DEGREES_PATTERN = re.compile(
-    r"""(?P<prefix>[-NSEW]?)\s*
+    r"""(?=.*[°'\u2032\u2019NSEW])  # Bare numbers with spaces between them are not an angle.
+    (?P<prefix>[-NSEW]?)\s*
     (?P<degrees>\d+(?:\.\d+)?)\s*[°º]?\s*
-    (?:(?<=[°º\s])(?P<minutes>\d+(?:\.\d+)?)\s*['\u2032\u2019]\s*)?
-    (?:(?P<seconds>\d+(?:\.\d+)?)\s*(?:["\u201d]|['\u2032]{2})\s*)?
+    (?:(?<=[°º\s])(?P<minutes>[0-5]?\d(?:\.\d+)?)\s*['\u2032\u2019]?\s*
+      (?:(?<!\d)(?P<seconds>(?:[0-5]?\d|60)(?:\.\d+)?)\s*(?:["\u201d]|['\u2032]{2})?\s*)?
+    )?
     (?P<suffix>[NSEW]?)""",
     re.VERBOSE,
 )
@@ -17,7 +19,10 @@ MAX_COORDINATE_LENGTH = 40
 
 
 def parse_coordinate(cell: str) -> float | None:
-    """Read `52.41`, `52,41`, `52.41° N` or `52°24'36"N`. A lone separator is a decimal one."""
+    """Read `52.41`, `52,41`, `52.41° N`, `52°24'36"N` or `N52 24.6`.
+
+    A lone separator is a decimal one.
+    """
     if len(cell) > MAX_COORDINATE_LENGTH:
         return None
     text = normalize_number(cell)
