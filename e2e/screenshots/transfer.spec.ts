@@ -101,7 +101,7 @@ test('questions', async ({openApp}) => {
 
   await pickImportFile(page, 'Import a file', 'wells.csv', GRID_TABLE);
   await captureWhenShown(page, /RD New/, 'coordinate-system');
-  const searchField = page.getByLabel('Country, name or code');
+  const searchField = page.getByLabel('Country or code');
   await searchField.fill('Atlantis');
   await captureWhenShown(page, /Nothing found/, 'coordinate-system-none');
   await searchField.fill('Netherlands');

@@ -50,7 +50,7 @@ export function CoordinateSystemChoices({
   return (
     <>
       <SearchField
-        placeholder="Country, name or code"
+        placeholder="Country or code"
         value={text}
         maxLength={MAX_QUERY_LENGTH}
         onChangeText={newText => {

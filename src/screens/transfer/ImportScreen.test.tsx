@@ -29,7 +29,7 @@ test('the empty map imports a file after a preview, named by the chosen column',
 
   await pressButton('Import');
   expect(await screen.findByLabelText('Areas: 2')).toBeVisible();
-  expect(screen.getByText('Feature 4 · Ditch')).toBeVisible();
+  expect(screen.getByText('No. 4 · Ditch')).toBeVisible();
   expect(listPoints()).toEqual([]);
   await pressButton(/Change/);
   fireEvent.press(await screen.findByRole('radio', {name: /crop/}));
@@ -69,7 +69,7 @@ test('a missing coordinate system is searched for by country', async () => {
   await renderWithFile(buildFarmGeoJson({crs: null}));
   await pressButton('Import');
 
-  await enterText('Country, name or code', 'france');
+  await enterText('Country or code', 'france');
   fireEvent.press(await screen.findByRole('radio', {name: /France/}));
   await pressButton('Continue');
 

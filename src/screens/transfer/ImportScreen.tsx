@@ -107,7 +107,7 @@ function CurrentStep({
           ? `Adding ${formatCount(detail.pointCount, 'point')}`
           : 'Reading the file'
       }
-      message="You can leave this screen. The import carries on, and waits under Import and export in your profile."
+      message="You can leave. It carries on under Import and export in your profile."
       footer={pollError ? <ErrorBanner error={pollError} /> : undefined}
     />
   );

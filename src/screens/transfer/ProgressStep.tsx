@@ -34,19 +34,19 @@ export function ProgressStep({
             isCentered>
             {title}
           </AppText>
+          <View style={styles.indicator}>
+            {fraction === undefined ? (
+              <ActivityIndicator
+                accessibilityLabel={title}
+                color={colors.primary}
+              />
+            ) : (
+              <ProgressBar accessibilityLabel={title} fraction={fraction} />
+            )}
+          </View>
           <AppText color="textSecondary" isCentered>
             {message}
           </AppText>
-        </View>
-        <View style={styles.indicator}>
-          {fraction === undefined ? (
-            <ActivityIndicator
-              accessibilityLabel={title}
-              color={colors.primary}
-            />
-          ) : (
-            <ProgressBar accessibilityLabel={title} fraction={fraction} />
-          )}
         </View>
       </View>
     </ImportStep>
@@ -61,5 +61,10 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
   },
   texts: {gap: spacing.sm, width: '100%', maxWidth: 320},
-  indicator: {width: 240, height: 24, justifyContent: 'center'},
+  indicator: {
+    alignSelf: 'center',
+    width: 240,
+    height: 24,
+    justifyContent: 'center',
+  },
 });

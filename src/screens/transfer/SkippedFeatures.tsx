@@ -19,7 +19,7 @@ export function SkippedFeatures({detail}: {detail: ImportDetail}) {
     ? skippedFeatures
     : skippedFeatures.slice(0, COLLAPSED_ROW_COUNT);
   const hiddenCount = skippedFeatures.length - shownFeatures.length;
-  const noun = TABLE_NAME_PATTERN.test(fileName) ? 'Row' : 'Feature';
+  const noun = TABLE_NAME_PATTERN.test(fileName) ? 'Row' : 'No.';
   return (
     <RowGroup
       title={`Skipped · ${formatNumber(skippedCount)}`}

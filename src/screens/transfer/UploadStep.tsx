@@ -67,7 +67,7 @@ function ImportUpload({importId, file, onUploaded}: UploadStepProps) {
   return (
     <ProgressStep
       title="Sending the file"
-      message={`${file.fileName}\n${formatFileSize(file.sizeBytes)}`}
+      message={`${Math.round(fraction * 100)}% of ${formatFileSize(file.sizeBytes)}`}
       fraction={fraction}
       footer={
         <Button label="Cancel" variant="outline" onPress={navigation.goBack} />

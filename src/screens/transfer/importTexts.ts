@@ -49,7 +49,7 @@ export const FAILURE_TEXTS: Record<
     'It unpacks to more than the limit of 500 MB. Split it into smaller files.',
   ],
   too_many_features: [
-    'This file has too many features',
+    'This file has too many points',
     'The limit is 50,000 in one import. Split it into smaller files.',
   ],
   too_complex: [
@@ -87,7 +87,7 @@ export function describeNote(
     case 'labels_shortened':
       return `Shortened ${formatCount(count, 'column name')} to 40 characters.`;
     case 'parts_dropped':
-      return `Left out stray lines or markers inside ${formatCount(count, 'feature')}.`;
+      return `Left out stray lines or markers inside ${formatCount(count, 'point')}.`;
     case 'files_ignored':
       return `Left out ${formatCount(count, 'other data file')} in the zip.`;
     case 'media_not_included':

@@ -22,11 +22,11 @@ const ENCODING_NAMES: Record<string, string> = {
 } satisfies Record<NonNullable<ImportOptions['encoding']>, string>;
 
 export function describeQuestion({kind, column, example}: ImportQuestion) {
-  const ambiguity = `“${example}” in the column “${column}” can be read in two ways. Your answer counts for the whole file.`;
+  const ambiguity = `“${column}” has the value “${example}”. Your answer counts for the whole file.`;
   const texts: Record<ImportQuestion['kind'], [string, string]> = {
     coordinateSystem: [
       'Where is this land?',
-      "The file doesn't say which coordinate system it uses. Choose the one for your country, and check the result on a map.",
+      "The file doesn't say. Choose your country's coordinate system.",
     ],
     encoding: [
       'Which of these reads correctly?',

@@ -6,7 +6,7 @@ import type {ImportSummary, UndoResult} from '../../types/import';
 import {describeKeptPoints} from './importTexts';
 
 /** Asks before undoing an import, and reports which points were kept. */
-export function useConfirmUndo({id, fileName, pointCount}: ImportSummary) {
+export function useConfirmUndo({id, pointCount}: ImportSummary) {
   const {chooseOption, confirmAction} = useDialogs();
   const formatters = useFormatters();
   const {formatCount} = formatters;
@@ -31,7 +31,7 @@ export function useConfirmUndo({id, fileName, pointCount}: ImportSummary) {
   async function confirmUndo() {
     const isConfirmed = await confirmAction({
       title: 'Undo this import?',
-      message: `This removes the ${formatCount(pointCount, 'point')} from “${fileName}” for everyone. Points with a later edit or a post stay.`,
+      message: `This removes its ${formatCount(pointCount, 'point')} for everyone, except those with a later edit or a post.`,
       confirmLabel: 'Remove points',
       isDestructive: true,
     });
