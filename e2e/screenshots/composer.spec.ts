@@ -59,6 +59,19 @@ test('empty composer', async ({openApp}) => {
   await captureState(page, 'composer/point-picker');
 });
 
+test('composer of a new user who denies location', async ({openApp}) => {
+  const page = await openApp(await createUser(server, 'Oak Farm'));
+  await setLocationMode(page, 'denied');
+  await getButton(page, 'New post').click();
+  await page.getByRole('radio', {name: 'New spot here'}).click();
+  await getButton(page, 'Not now').waitFor();
+  await captureState(page, 'composer/location-denied');
+
+  await getButton(page, 'Not now').click();
+  await getButton(page, 'Choose a point').click();
+  await captureState(page, 'composer/point-picker-empty');
+});
+
 test('sending a post', async ({openApp}) => {
   const {page} = await openEditorApp(openApp);
   await setLocationMode(page, 'allowed');
@@ -94,11 +107,17 @@ test('drafts', async ({openApp}) => {
   await getButton(page, 'Post').click();
   await captureState(page, 'composer/offline');
 
-  await keepAsDraft(page);
+  await getButton(page, 'Close').click();
+  // The location dot covers the middle of the area.
+  await setLocationMode(page, 'denied');
   await openPointEditor(page, 'Long Meadow');
   await getTextbox(page, 'Name').fill('Long Meadow East');
   await keepAsDraft(page);
   await getButton(page, 'Close').click();
+  await getButton(page, 'Review').click();
+  await captureState(page, 'composer/drafts-offline');
+
+  await getButton(page, 'Back').click();
   await goOnline(page);
   await page.getByText('2 drafts ready to send').waitFor();
   await captureState(page, 'composer/drafts-banner');
@@ -113,6 +132,8 @@ test('drafts', async ({openApp}) => {
   await captureState(page, 'composer/point-lost');
 
   await getButton(page, 'Cancel').click();
+  await captureState(page, 'composer/discard');
+
   await getButton(page, 'Discard').click();
   await getButton(page, 'Discard draft: Long Meadow').click();
   await getButton(page, 'Discard').click();

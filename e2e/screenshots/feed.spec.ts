@@ -4,7 +4,12 @@ import {createArea, createGrantee, createUser} from '../../dev/testing/seeding';
 import {deletePost, POST_PAGE_SIZE} from '../../src/services/api/posts';
 import {captureState} from '../support/captureState';
 import {expect, server, test} from '../support/fixtures';
-import {failRequests, goOffline, stallRequests} from '../support/network';
+import {
+  failRequests,
+  goOffline,
+  goOnline,
+  stallRequests,
+} from '../support/network';
 import {getButton, getTextbox, openPointSheet} from '../support/pointScreens';
 import {openFeed} from '../support/postScreens';
 
@@ -68,8 +73,16 @@ test('feed without posts', async ({openApp}) => {
   await getButton(page, 'Retry').waitFor();
   await captureState(page, 'feed/error');
 
-  await stopFailing();
+  await goOffline(page);
   await getButton(page, 'Retry').click();
+  await page
+    .getByText(/offline/)
+    .last()
+    .waitFor();
+  await captureState(page, 'feed/offline-empty');
+
+  await stopFailing();
+  await goOnline(page);
   await page.getByText('No posts').waitFor();
   await captureState(page, 'feed/empty');
 });

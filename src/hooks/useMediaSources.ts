@@ -19,7 +19,7 @@ const SOURCE_OPTIONS: Record<Source, DialogOption<Source>> = {
 
 const SETTINGS_OPTION: DialogOption<'settings'> = {
   value: 'settings',
-  label: 'Open Settings',
+  label: 'Open settings',
   icon: 'settings',
 };
 
@@ -27,7 +27,7 @@ const FAILURE_TEXTS = {
   camera: {
     denied: {
       title: 'Camera access is off',
-      message: 'Allow the camera in Settings, or choose from your library.',
+      message: 'Allow the camera in settings, or choose from your library.',
     },
     unavailable: {
       title: "The camera isn't available",
@@ -37,7 +37,7 @@ const FAILURE_TEXTS = {
   library: {
     denied: {
       title: 'Photo access is off',
-      message: 'Allow access to photos in Settings, or use the camera.',
+      message: 'Allow access to photos in settings, or use the camera.',
     },
     unavailable: {
       title: "Couldn't open your library",

@@ -29,7 +29,7 @@ test('an offline post waits for a tap and keeps its position', async () => {
   await chooseNewSpot();
   await pressButton('Post');
   await screen.findByText(/Offline · not sent/);
-  await keepAsDraft();
+  await pressButton('Close');
 
   device.location.position = {lat: 40, lng: 3};
   device.network.setOnline(true);

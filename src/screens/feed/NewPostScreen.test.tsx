@@ -71,7 +71,9 @@ test('a post without media or a target is not sent', async () => {
 
   await pressButton('Post');
 
-  await screen.findByText('Add at least one photo or video.');
+  await screen.findByText(
+    'Not ready to post. Add at least one photo or video.',
+  );
   expect(screen.getByText('Choose where this post belongs.')).toBeOnTheScreen();
   expect(backend.switches.countRequests('POST /posts')).toBe(0);
 });

@@ -22,7 +22,7 @@ export function NewPostScreen({route, navigation}: AppScreenProps<'NewPost'>) {
     isDirty: hasPostContent(draft),
     message: draft.sentBody
       ? 'This post may have arrived already. If it has not, its photos and caption will be lost.'
-      : "This post hasn't been sent. Its photos and caption will be lost.",
+      : 'Your unsent photos and caption will be lost.',
     canKeepDraft: true,
     onDiscard: composer.discardDraft,
   });
@@ -65,7 +65,7 @@ export function NewPostScreen({route, navigation}: AppScreenProps<'NewPost'>) {
           />
         }
       />
-      <SendStatus composer={composer} />
+      <SendStatus composer={composer} onClose={() => leaveScreen()} />
     </>
   );
   return (

@@ -22,7 +22,7 @@ export function PostHeader({post, onDeleted}: PostHeaderProps) {
   const {formatCount} = useFormatters();
   const timeAgo = useTimeAgo(post.createdAt);
   const {confirmAction} = useDialogs();
-  const {pointName, showOnMap} = usePostPoint(post);
+  const {showOnMap} = usePostPoint(post);
   const deletion = useDeletePost();
   const author = resolveAuthor(post.author);
 
@@ -34,7 +34,7 @@ export function PostHeader({post, onDeleted}: PostHeaderProps) {
         : '';
     const isConfirmed = await confirmAction({
       title: 'Delete this post?',
-      message: `The post, with ${media}${comments}, will be deleted for everyone. “${pointName}” stays on the map.`,
+      message: `The post, with ${media}${comments}, will be deleted for everyone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

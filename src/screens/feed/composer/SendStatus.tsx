@@ -17,15 +17,22 @@ function findErrorMessage({draft, choice, errors, sendError}: PostComposer) {
   if (choice.isPointLost || hasErrorCode(sendError, 'not_found', 'forbidden')) {
     return LOST_POINT_MESSAGE;
   }
-  if (Object.values(errors).some(Boolean)) {
-    return 'Not ready to post. Check the items marked in red.';
+  const firstError = Object.values(errors).find(Boolean);
+  if (firstError) {
+    return `Not ready to post. ${firstError}`;
   }
   return sendError instanceof ApiError
     ? Object.values(sendError.fieldErrors)[0]
     : undefined;
 }
 
-function StatusBanner({composer}: {composer: PostComposer}) {
+interface SendStatusProps {
+  composer: PostComposer;
+  /** Leaves the composer and keeps the draft. */
+  onClose(): void;
+}
+
+function StatusBanner({composer, onClose}: SendStatusProps) {
   const {upload, sendError, submitPost} = composer;
   const isOnline = useIsOnline();
   const errorMessage = findErrorMessage(composer);
@@ -36,11 +43,18 @@ function StatusBanner({composer}: {composer: PostComposer}) {
   if (errorMessage) {
     return <Banner icon="error-outline" tone="error" message={errorMessage} />;
   }
+  if (!isOnline && isBlockedOffline) {
+    return (
+      <Banner
+        icon="cloud-off"
+        tone="warning"
+        message="Offline · not sent. Send this draft when you have signal."
+        action={{label: 'Close', onPress: onClose}}
+      />
+    );
+  }
   if (!isOnline) {
-    const detail = isBlockedOffline
-      ? 'not sent. Kept as a draft until you have signal.'
-      : 'this post is kept as a draft';
-    return <OfflineBanner detail={detail} />;
+    return <OfflineBanner detail="this post is kept as a draft" />;
   }
   return (
     !isBlockedOffline && <ErrorBanner error={sendError} onRetry={submitPost} />
@@ -48,10 +62,10 @@ function StatusBanner({composer}: {composer: PostComposer}) {
 }
 
 /** The one message about sending. It stays above the scrolled form, where Post is. */
-export function SendStatus({composer}: {composer: PostComposer}) {
+export function SendStatus(props: SendStatusProps) {
   return (
     <View style={styles.container}>
-      <StatusBanner composer={composer} />
+      <StatusBanner {...props} />
     </View>
   );
 }

@@ -47,7 +47,7 @@ export function CommentInput({ref, postId, onSend}: CommentInputProps) {
         ref={ref}
         label="Comment"
         isLabelHidden
-        placeholder="Write a comment"
+        placeholder="Comment…"
         multiline
         value={text}
         onChangeText={setText}

@@ -1,7 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {openMediaEditor} from '../../../../dev/testing/mediaScreens';
 import {uploadPhoto} from '../../../../dev/testing/mediaSeeding';
-import {submitEditor} from '../../../../dev/testing/pointScreens';
+import {
+  selectDefaultArea,
+  submitEditor,
+} from '../../../../dev/testing/pointScreens';
 import {enterText, pressButton} from '../../../../dev/testing/renderApp';
 import {updatePoint} from '../../../services/api/points';
 
@@ -76,9 +79,25 @@ test('a denied source offers the other one and Settings', async () => {
   await pressButton('Choose from library');
   await screen.findByText('Photo access is off');
   expect(screen.getByRole('button', {name: 'Take photo'})).toBeOnTheScreen();
-  await pressButton('Open Settings');
+  await pressButton('Open settings');
 
   await waitFor(() => expect(device.openSettings).toHaveBeenCalled());
+});
+
+test('values and picked photos return when the app is killed while the camera is open', async () => {
+  const {device, addPhotos, restartApp} = await openMediaEditor();
+  await enterText('Name', 'Short Meadow');
+  await addPhotos(1);
+  device.pickers.captureMedia.mockReturnValueOnce(new Promise(() => {}));
+  await pressButton('Add photo to Photos');
+  await pressButton('Take photo');
+
+  await restartApp();
+  await selectDefaultArea();
+  await pressButton('Edit draft');
+
+  expect(await screen.findByDisplayValue('Short Meadow')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Remove photo 3')).toBeOnTheScreen();
 });
 
 test("Overwrite applies my addition and removal, and keeps the other person's photo", async () => {
