@@ -9,6 +9,7 @@ from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from hedgerow.core.body_limit import MAX_JSON_BODY_BYTES, BodyLimitErrorMiddleware
+from hedgerow.core.caching import NoStoreMiddleware
 from hedgerow.core.compression import JsonGzipMiddleware
 from hedgerow.core.error_handlers import add_error_handlers
 from hedgerow.core.errors import ErrorBody
@@ -46,6 +47,7 @@ def build_api() -> FastAPI:
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(JsonGzipMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     return app
 

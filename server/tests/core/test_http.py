@@ -84,3 +84,7 @@ def test_pages_continue_after_their_last_item_is_deleted(user):
 @pytest.mark.parametrize("cursor", ["?", "é", "WzFd"])
 def test_invalid_cursor_is_named(user, cursor):
     assert list(read_field_errors(user.get("/groups", params={"cursor": cursor}))) == ["cursor"]
+
+
+def test_json_stays_out_of_http_caches(user):
+    assert user.get("/users/me").headers["Cache-Control"] == "no-store"
