@@ -22,7 +22,6 @@ ChangeRow = tuple[PointChangeRecord, str, str | None]
 def iterate_own_points(session: Session, user_id: UUID) -> Iterator[Point]:
     statement = (
         _select_own_points(user_id)
-        .join(PointDocumentRecord, PointDocumentRecord.point_id == PointRecord.id)
         .with_only_columns(PointDocumentRecord.document)
         .order_by(PointRecord.name, PointRecord.id)
     )
@@ -34,7 +33,7 @@ def iterate_own_points(session: Session, user_id: UUID) -> Iterator[Point]:
 def iterate_own_changes(session: Session, user_id: UUID) -> Iterator[ChangeRow]:
     statement = (
         _select_own_points(user_id)
-        .join(PointChangeRecord)
+        .join(PointChangeRecord, PointChangeRecord.point_id == PointRecord.id)
         .outerjoin(UserRecord, UserRecord.id == PointChangeRecord.author_id)
         .with_only_columns(PointChangeRecord, PointRecord.name, UserRecord.display_name)
         .order_by(PointChangeRecord.id)
@@ -43,4 +42,9 @@ def iterate_own_changes(session: Session, user_id: UUID) -> Iterator[ChangeRow]:
 
 
 def _select_own_points(user_id: UUID) -> Select[UUID]:
-    return select_visible_point_ids(user_id).where(PointRecord.owner_id == user_id)
+    """Find the points through their documents, whose order keeps the lookups close together."""
+    return (
+        select_visible_point_ids(user_id)
+        .join(PointDocumentRecord, PointDocumentRecord.point_id == PointRecord.id)
+        .where(PointDocumentRecord.owner_id == user_id)
+    )

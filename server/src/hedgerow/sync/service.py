@@ -120,13 +120,14 @@ def _find_byte_limit_end(connection: Connection, scope: SyncScope, start: SyncCu
 
 def _match_range(scope: SyncScope, start: SyncCursor, end: SyncCursor) -> ColumnElement[bool]:
     """Match the caller's documents and tombstones after `start`, up to and including `end`."""
+    revision, point_id = SYNC_ORDER
     condition = and_(
         PointDocumentRecord.owner_id == scope.owner_id,
-        PointDocumentRecord.revision <= end.revision,
         build_keyset_condition(SYNC_ORDER, (start.revision, start.point_id)),
-        ~build_keyset_condition(SYNC_ORDER, (end.revision, end.point_id)),
-        or_(PointDocumentRecord.size_bytes > 0, PointDocumentRecord.revision > start.base_revision),
+        # Not the negated keyset condition, with which MySQL reads on to the revision's last row.
+        or_(revision < end.revision, and_(revision == end.revision, point_id <= end.point_id)),
+        or_(PointDocumentRecord.size_bytes > 0, revision > start.base_revision),
     )
     if scope.role is None:
-        return and_(condition, PointDocumentRecord.point_id.in_(scope.point_roles))
+        return and_(condition, point_id.in_(scope.point_roles))
     return condition
