@@ -6,6 +6,8 @@ import {
 import {ApiError, convertAxiosError} from './apiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+/** For a request that moves or deletes tens of thousands of points. */
+export const BULK_REQUEST_TIMEOUT_MS = 120_000;
 
 /** Sends one request and resolves to its JSON body, or rejects with an ApiError. */
 export type ApiClient = <Body = void>(

@@ -5,11 +5,9 @@ import type {
   ImportSummary,
   UndoResult,
 } from '../../types/import';
-import type {ApiClient} from './client';
+import {BULK_REQUEST_TIMEOUT_MS, type ApiClient} from './client';
 
 const RECENT_IMPORT_COUNT = 10;
-// One request deletes up to 50,000 points.
-const UNDO_TIMEOUT_MS = 120_000;
 
 export async function fetchRecentImports(api: ApiClient) {
   const params = {limit: RECENT_IMPORT_COUNT};
@@ -40,7 +38,11 @@ export function commitImport(
 
 export function undoImport(api: ApiClient, importId: string) {
   const url = `/imports/${importId}/undo`;
-  return api<UndoResult>({method: 'POST', url, timeout: UNDO_TIMEOUT_MS});
+  return api<UndoResult>({
+    method: 'POST',
+    url,
+    timeout: BULK_REQUEST_TIMEOUT_MS,
+  });
 }
 
 export function discardImport(api: ApiClient, importId: string) {

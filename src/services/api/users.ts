@@ -1,5 +1,5 @@
 import type {Account, AccountUpdate, Schemas} from '../../types/api';
-import type {ApiClient} from './client';
+import {BULK_REQUEST_TIMEOUT_MS, type ApiClient} from './client';
 
 export function fetchAccount(api: ApiClient, signal?: AbortSignal) {
   return api<Account>({url: '/users/me', signal});
@@ -17,7 +17,12 @@ export function deleteAccount(
   api: ApiClient,
   data: Schemas['AccountDeletion'],
 ) {
-  return api({method: 'POST', url: '/users/me/deletion', data});
+  return api({
+    method: 'POST',
+    url: '/users/me/deletion',
+    data,
+    timeout: BULK_REQUEST_TIMEOUT_MS,
+  });
 }
 
 export function searchUsers(
