@@ -7,6 +7,7 @@ from sqlalchemy import (
     BindParameter,
     Enum,
     Select,
+    bindparam,
     case,
     func,
     literal,
@@ -19,8 +20,8 @@ from sqlalchemy import (
 from sqlalchemy.orm import Session
 
 from hedgerow.access.roles import ROLE_RANKS, Role, require_role
-from hedgerow.core.errors import NotFoundError
 from hedgerow.groups.models import GroupMemberRecord
+from hedgerow.points.errors import PointNotFoundError
 from hedgerow.points.models import PointRecord
 from hedgerow.shares.models import ShareRecord
 from hedgerow.users.models import UserRecord
@@ -75,30 +76,38 @@ def select_visible_points(user_id: UUID | BindParameter[UUID]) -> Select[PointRe
     )
 
 
-def select_visible_point_ids(user_id: UUID) -> Select[UUID]:
+def select_visible_point_ids(user_id: UUID | BindParameter[UUID]) -> Select[UUID]:
     return select_visible_points(user_id).with_only_columns(PointRecord.id)
+
+
+# The caller's role on the enclosing statement's point. Null for a point that is not visible, which
+# saves evaluating the grants a second time in a condition.
+CALLER_ROLE = select_visible_points(bindparam("user_id")).selected_columns.role
+POINT_ACCESS = select(PointRecord.owner_id, CALLER_ROLE).where(
+    PointRecord.id == bindparam("point_id")
+)
+OWNER_GRANTS = select(GRANTS.c.user_id, GRANTS.c.point_id).where(
+    GRANTS.c.owner_id == bindparam("owner_id")
+)
 
 
 def require_point(
     session: Session, user_id: UUID, point_id: UUID, minimum_role: Role = Role.VIEWER
-) -> tuple[PointRecord, Role]:
-    """Return the point and the role: 404 if it is not visible, 403 below `minimum_role`."""
-    statement = select_visible_points(user_id).where(PointRecord.id == point_id)
-    row = session.execute(statement.execution_options(populate_existing=True)).one_or_none()
-    if row is None:
-        raise NotFoundError(f"Point {point_id} does not exist.")
-    point, role = row
-    require_role(role, minimum_role)
-    return point, role
+) -> UUID:
+    """Return the point's owner id: 404 if it is not visible, 403 below `minimum_role`."""
+    row = session.execute(POINT_ACCESS, {"user_id": user_id, "point_id": point_id}).one_or_none()
+    if row is None or row.role is None:
+        raise PointNotFoundError(point_id)
+    owner_id: UUID = row.owner_id
+    require_role(row.role, minimum_role)
+    return owner_id
 
 
 def get_audience_ids(
     session: Session, owner_id: UUID, point_ids: Collection[UUID] | None = None
 ) -> set[UUID]:
     """Return the users, the owner included, who see any of `point_ids` (default: any point)."""
-    grants = session.execute(
-        select(GRANTS.c.user_id, GRANTS.c.point_id).where(GRANTS.c.owner_id == owner_id)
-    )
+    grants = session.execute(OWNER_GRANTS, {"owner_id": owner_id})
     return {
         user_id
         for user_id, point_id in grants

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, joinedload
 
 from hedgerow.comments.models import CommentRecord
@@ -11,13 +11,19 @@ from hedgerow.core.pagination import PageRequest, fetch_page
 from hedgerow.posts.queries import can_moderate_post, require_post
 from hedgerow.posts.service import lock_post, publish_post_change
 
+COMMENTS = (
+    select(CommentRecord)
+    .options(joinedload(CommentRecord.author))
+    .execution_options(populate_existing=True)
+)
+POST_COMMENT = COMMENTS.filter_by(post_id=bindparam("post_id"), id=bindparam("comment_id"))
+
 
 def list_comments(session: Session, user_id: UUID, post_id: UUID, page: PageRequest) -> CommentPage:
     require_post(session, user_id, post_id)
     sort_columns = [CommentRecord.created_at, CommentRecord.id]
-    rows, next_cursor = fetch_page(
-        session, _select_comments(post_id), page, sort_columns, descending=True
-    )
+    statement = COMMENTS.where(CommentRecord.post_id == post_id)
+    rows, next_cursor = fetch_page(session, statement, page, sort_columns, descending=True)
     items = [Comment.model_validate(comment) for (comment,) in rows]
     return CommentPage(items=items, next_cursor=next_cursor)
 
@@ -41,17 +47,8 @@ def delete_comment(session: Session, user_id: UUID, post_id: UUID, comment_id: U
     publish_post_change(session, post)
 
 
-def _select_comments(post_id: UUID) -> Select[CommentRecord]:
-    return (
-        select(CommentRecord)
-        .where(CommentRecord.post_id == post_id)
-        .options(joinedload(CommentRecord.author))
-        .execution_options(populate_existing=True)
-    )
-
-
 def _require_comment(session: Session, post_id: UUID, comment_id: UUID) -> CommentRecord:
-    comment = session.scalar(_select_comments(post_id).where(CommentRecord.id == comment_id))
+    comment = session.scalar(POST_COMMENT, {"post_id": post_id, "comment_id": comment_id})
     if comment is None:
         raise NotFoundError(f"Comment {comment_id} does not exist.")
     return comment

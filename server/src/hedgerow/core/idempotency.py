@@ -23,6 +23,9 @@ class ClaimedIdRecord(Base):
     request_hash: Mapped[str] = mapped_column(String(64))
 
 
+INSERT_CLAIM = insert(ClaimedIdRecord).prefix_with("IGNORE")
+
+
 def claim_id(
     session: Session, model: type[RecordT], resource_id: UUID, user_id: UUID, content: str
 ) -> RecordT | None:
@@ -32,13 +35,12 @@ def claim_id(
     the same id waits here until the first one has committed.
     """
     request_hash = hashlib.sha256(f"{model.__tablename__}:{user_id}:{content}".encode()).hexdigest()
-    claim = insert(ClaimedIdRecord).values(id=resource_id, request_hash=request_hash)
-    is_new_claim = session.connection().execute(claim.prefix_with("IGNORE")).rowcount == 1
-    record = session.get(model, resource_id)
-    if is_new_claim and record is None:
+    claim = {"id": resource_id, "request_hash": request_hash}
+    if session.connection().execute(INSERT_CLAIM, claim).rowcount == 1:
         return None
 
+    record = session.get(model, resource_id)
     claimed_hash = select(ClaimedIdRecord.request_hash).where(ClaimedIdRecord.id == resource_id)
-    if is_new_claim or record is None or session.scalar(claimed_hash) != request_hash:
+    if record is None or session.scalar(claimed_hash) != request_hash:
         raise IdConflictError(f"id {resource_id} is already used.")
     return record

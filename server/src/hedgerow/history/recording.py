@@ -9,6 +9,8 @@ from hedgerow.history.schemas import ChangeKind
 from hedgerow.points.field_values import FieldValue
 from hedgerow.points.schemas import Point, PointField
 
+INSERT_CHANGES = insert(PointChangeRecord)
+
 
 def record_creations(session: Session, points: Sequence[Point]) -> None:
     rows = [
@@ -22,7 +24,7 @@ def record_creations(session: Session, points: Sequence[Point]) -> None:
         }
         for point in points
     ]
-    session.connection().execute(insert(PointChangeRecord), rows)
+    session.connection().execute(INSERT_CHANGES, rows)
 
 
 def record_update(session: Session, old_point: Point, point: Point, author_id: UUID) -> None:

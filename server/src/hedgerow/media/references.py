@@ -9,7 +9,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, exists, select
+from sqlalchemy import ColumnElement, Select, bindparam, delete, exists, select
 from sqlalchemy.orm import Session
 
 from hedgerow.core.errors import ValidationFailedError
@@ -18,6 +18,15 @@ from hedgerow.media.schemas import MediaKind
 from hedgerow.media.storage import schedule_removals
 
 IS_REFERENCED = exists().where(MediaReferenceRecord.media_id == MediaRecord.id)
+HELD_MEDIA = (
+    select(MediaReferenceRecord.holder_id, MediaRecord)
+    .join(MediaRecord, MediaRecord.id == MediaReferenceRecord.media_id)
+    .where(
+        MediaReferenceRecord.holder_type == bindparam("holder_type"),
+        MediaReferenceRecord.holder_id.in_(bindparam("holder_ids")),
+    )
+    .order_by(MediaReferenceRecord.position)
+)
 
 
 @dataclass(frozen=True)
@@ -54,7 +63,8 @@ def replace_references(
         usable_ids |= _get_referenced_ids(session, MediaReferenceRecord.point_id == holder.point_id)
     _check_selections(selections, media_by_id, usable_ids)
 
-    session.execute(delete(MediaReferenceRecord).where(is_held))
+    if old_ids:
+        session.execute(delete(MediaReferenceRecord).where(is_held))
     session.add_all(
         MediaReferenceRecord(
             holder_type=holder.type,
@@ -90,12 +100,7 @@ def load_held_media(
     session: Session, holder_type: HolderType, holder_ids: Collection[UUID]
 ) -> dict[UUID, list[MediaRecord]]:
     """Return each holder's media in order, with one query. Access is the caller's concern."""
-    rows = session.execute(
-        select(MediaReferenceRecord.holder_id, MediaRecord)
-        .join(MediaRecord, MediaRecord.id == MediaReferenceRecord.media_id)
-        .where(_match_holders(holder_type, holder_ids))
-        .order_by(MediaReferenceRecord.position)
-    )
+    rows = session.execute(HELD_MEDIA, {"holder_type": holder_type, "holder_ids": list(holder_ids)})
     media_by_holder_id = defaultdict(list)
     for holder_id, media in rows:
         media_by_holder_id[holder_id].append(media)
@@ -109,7 +114,9 @@ def delete_unreferenced_media(session: Session, media_ids: Collection[UUID]) -> 
     kept_ids = _get_referenced_ids(session, MediaReferenceRecord.media_id.in_(media_ids))
     deleted_ids = media_by_id.keys() - kept_ids
     schedule_removals(session, [media_by_id[media_id].storage_key for media_id in deleted_ids])
-    session.execute(delete(MediaRecord).where(MediaRecord.id.in_(deleted_ids)))
+    # Synchronising the session would compare each loaded record with each id.
+    statement = delete(MediaRecord).where(MediaRecord.id.in_(deleted_ids))
+    session.execute(statement.execution_options(synchronize_session=False))
 
 
 def _remove_references(session: Session, condition: ColumnElement[bool]) -> None:

@@ -3,8 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import delete, insert, select, update
+from sqlalchemy import bindparam, delete, insert, select, update
 from sqlalchemy.orm import Session
 
 from hedgerow.access.visibility import get_audience_ids
@@ -12,37 +11,26 @@ from hedgerow.events.publisher import publish_event
 from hedgerow.events.schemas import Event, EventType
 from hedgerow.history.recording import record_creations, record_update
 from hedgerow.media.references import remove_point_references
-from hedgerow.points.geometry import Geometry, compute_bounds
+from hedgerow.points.geometry import compute_bounds
 from hedgerow.points.models import PointFieldRecord, PointRecord
-from hedgerow.points.schemas import Point, PointField
+from hedgerow.points.schemas import Point
 from hedgerow.sync.revisions import (
     delete_owner_documents,
     increment_revision,
     insert_documents,
+    read_document,
     replace_documents,
 )
 
-GEOMETRY_ADAPTER: TypeAdapter[Geometry] = TypeAdapter(Geometry)
+INSERT_POINTS = insert(PointRecord)
+UPDATE_POINT = update(PointRecord).where(PointRecord.id == bindparam("point_id"))
+DELETE_POINTS = delete(PointRecord).where(PointRecord.id.in_(bindparam("point_ids")))
+INSERT_FIELDS = insert(PointFieldRecord)
+DELETE_FIELDS = delete(PointFieldRecord).where(PointFieldRecord.point_id == bindparam("point_id"))
 
 
-def load_point(session: Session, record: PointRecord) -> Point:
-    field_records = session.scalars(
-        select(PointFieldRecord)
-        .where(PointFieldRecord.point_id == record.id)
-        .order_by(PointFieldRecord.position)
-    ).all()
-    return Point(
-        id=record.id,
-        owner_id=record.owner_id,
-        kind=record.kind,
-        name=record.name,
-        geometry=GEOMETRY_ADAPTER.validate_json(record.geometry_json),
-        area_m2=record.area_m2,
-        version=record.version,
-        created_at=record.created_at,
-        updated_at=record.updated_at,
-        fields=[PointField.model_validate(field_record) for field_record in field_records],
-    )
+def load_point(session: Session, point_id: UUID) -> Point:
+    return Point.model_validate_json(read_document(session, point_id))
 
 
 def insert_points(session: Session, owner_id: UUID, points: Sequence[Point]) -> None:
@@ -52,9 +40,10 @@ def insert_points(session: Session, owner_id: UUID, points: Sequence[Point]) -> 
     revision = increment_revision(session, owner_id)
     # Core `executemany` lets the driver split the rows into statements of about 1 MB.
     rows = [_build_point_row(point, owner_id) for point in points]
-    session.connection().execute(insert(PointRecord), rows)
+    session.connection().execute(INSERT_POINTS, rows)
     _insert_fields(session, points)
-    insert_documents(session, owner_id, revision, _serialize_points(points))
+    documents = {point.id: _serialize_point(point) for point in points}
+    insert_documents(session, owner_id, revision, documents)
     record_creations(session, points)
     _publish_change(session, owner_id, {point.id for point in points})
 
@@ -62,11 +51,11 @@ def insert_points(session: Session, owner_id: UUID, points: Sequence[Point]) -> 
 def save_point(session: Session, old_point: Point, point: Point, author_id: UUID) -> None:
     revision = increment_revision(session, point.owner_id)
     row = _build_point_row(point, author_id)
-    session.execute(update(PointRecord).where(PointRecord.id == point.id).values(row))
+    session.connection().execute(UPDATE_POINT, {"point_id": point.id, **row})
     if point.fields != old_point.fields:
-        session.execute(delete(PointFieldRecord).where(PointFieldRecord.point_id == point.id))
+        session.connection().execute(DELETE_FIELDS, {"point_id": point.id})
         _insert_fields(session, [point])
-    replace_documents(session, point.owner_id, revision, _serialize_points([point]))
+    replace_documents(session, revision, [point.id], _serialize_point(point))
     record_update(session, old_point, point, author_id)
     _publish_change(session, point.owner_id, {point.id})
 
@@ -77,10 +66,10 @@ def delete_points(session: Session, owner_id: UUID, point_ids: Collection[UUID])
         return
     revision = increment_revision(session, owner_id)
     _publish_change(session, owner_id, set(point_ids))  # While single-point shares still exist.
-    replace_documents(session, owner_id, revision, dict.fromkeys(point_ids))
+    replace_documents(session, revision, point_ids, document=None)
     # After the documents, as in a save: the opposite lock order deadlocks.
     remove_point_references(session, point_ids)
-    session.execute(delete(PointRecord).where(PointRecord.id.in_(point_ids)))
+    session.connection().execute(DELETE_POINTS, {"point_ids": list(point_ids)})
 
 
 def delete_owner_points(session: Session, owner_id: UUID) -> None:
@@ -89,11 +78,13 @@ def delete_owner_points(session: Session, owner_id: UUID) -> None:
     delete_owner_documents(session, owner_id)
     is_owned = PointRecord.owner_id == owner_id
     remove_point_references(session, select(PointRecord.id).where(is_owned))
-    session.execute(delete(PointRecord).where(is_owned))
+    point_ids = session.scalars(select(PointRecord.id).where(is_owned)).all()
+    # A list of ids is deleted in key order, which makes the cascades read their tables in order.
+    session.connection().execute(DELETE_POINTS, {"point_ids": point_ids})
 
 
-def _serialize_points(points: Sequence[Point]) -> dict[UUID, bytes | None]:
-    return {point.id: point.model_dump_json().encode() for point in points}
+def _serialize_point(point: Point) -> bytes:
+    return point.model_dump_json().encode()
 
 
 def _build_point_row(point: Point, author_id: UUID) -> dict[str, object]:
@@ -116,7 +107,7 @@ def _insert_fields(session: Session, points: Sequence[Point]) -> None:
         for position, field in enumerate(point.fields)
     ]
     if rows:
-        session.connection().execute(insert(PointFieldRecord), rows)
+        session.connection().execute(INSERT_FIELDS, rows)
 
 
 def _publish_change(session: Session, owner_id: UUID, point_ids: set[UUID] | None) -> None:

@@ -1,11 +1,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.orm import Session, joinedload
 
 from hedgerow.access.roles import Role
-from hedgerow.access.visibility import get_audience_ids, require_point, select_visible_point_ids
+from hedgerow.access.visibility import CALLER_ROLE, get_audience_ids, require_point
 from hedgerow.comments.models import CommentRecord
 from hedgerow.core.errors import NotFoundError
 from hedgerow.core.pagination import PageRequest, fetch_page
@@ -21,12 +21,26 @@ from hedgerow.users.schemas import UserSummary
 
 LIKE_COUNT = select(func.count()).where(LikeRecord.post_id == PostRecord.id).scalar_subquery()
 COMMENT_COUNT = select(func.count()).where(CommentRecord.post_id == PostRecord.id).scalar_subquery()
+IS_LIKED = exists().where(
+    LikeRecord.post_id == PostRecord.id, LikeRecord.user_id == bindparam("user_id")
+)
+VISIBLE_POST = (
+    select(PostRecord)
+    .join(PointRecord)
+    .where(PostRecord.id == bindparam("post_id"), CALLER_ROLE.is_not(None))
+)
+POST_DETAILS = (
+    select(PostRecord, PointRecord.name, LIKE_COUNT, COMMENT_COUNT, IS_LIKED)
+    .join_from(PostRecord, PointRecord)
+    .where(PostRecord.id.in_(bindparam("post_ids")))
+    .options(joinedload(PostRecord.author))
+    .execution_options(populate_existing=True)
+)
 
 
 def require_post(session: Session, user_id: UUID, post_id: UUID) -> PostRecord:
     """Return the post, or raise 404 if its point is not visible to `user_id`."""
-    is_visible = select_visible_point_ids(user_id).where(PointRecord.id == PostRecord.point_id)
-    post = session.scalar(select(PostRecord).where(PostRecord.id == post_id, is_visible.exists()))
+    post = session.scalar(VISIBLE_POST, {"user_id": user_id, "post_id": post_id})
     if post is None:
         raise _build_not_found_error(post_id)
     return post
@@ -39,6 +53,11 @@ def can_moderate_post(user_id: UUID, post: PostRecord) -> bool:
 
 def get_post(session: Session, user_id: UUID, post_id: UUID) -> Post:
     require_post(session, user_id, post_id)
+    return load_post(session, user_id, post_id)
+
+
+def load_post(session: Session, user_id: UUID, post_id: UUID) -> Post:
+    """Load a post whose visibility is already checked."""
     posts = _load_posts(session, user_id, [post_id])
     if not posts:
         raise _build_not_found_error(post_id)
@@ -65,8 +84,8 @@ def list_point_posts(
 
 def get_audience(session: Session, user_id: UUID, point_id: UUID | None) -> PostAudience:
     if point_id:
-        point, _ = require_point(session, user_id, point_id, Role.EDITOR)
-        audience_ids = get_audience_ids(session, point.owner_id, [point_id])
+        owner_id = require_point(session, user_id, point_id, Role.EDITOR)
+        audience_ids = get_audience_ids(session, owner_id, [point_id])
     else:
         audience_ids = get_audience_ids(session, user_id, point_ids=[])
     users = session.scalars(
@@ -80,14 +99,7 @@ def get_audience(session: Session, user_id: UUID, point_id: UUID | None) -> Post
 def _load_posts(session: Session, user_id: UUID, post_ids: Sequence[UUID]) -> list[Post]:
     """Load posts whose visibility is already checked, in two queries. Deleted ones are omitted."""
     media_by_post_id = load_held_media(session, HolderType.POST, post_ids)
-    is_liked = exists().where(LikeRecord.post_id == PostRecord.id, LikeRecord.user_id == user_id)
-    rows = session.execute(
-        select(PostRecord, PointRecord.name, LIKE_COUNT, COMMENT_COUNT, is_liked)
-        .join_from(PostRecord, PointRecord)
-        .where(PostRecord.id.in_(post_ids))
-        .options(joinedload(PostRecord.author))
-        .execution_options(populate_existing=True)
-    )
+    rows = session.execute(POST_DETAILS, {"user_id": user_id, "post_ids": post_ids})
     posts = {
         post.id: Post(
             id=post.id,

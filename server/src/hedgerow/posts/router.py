@@ -37,13 +37,13 @@ def delete_post(session: DatabaseSession, user_id: CurrentUserId, post_id: UUID)
 @router.put("/posts/{post_id}/like")
 def add_like(session: DatabaseSession, user_id: CurrentUserId, post_id: UUID) -> Post:
     service.add_like(session, user_id, post_id)
-    return queries.get_post(session, user_id, post_id)
+    return queries.load_post(session, user_id, post_id)
 
 
 @router.delete("/posts/{post_id}/like")
 def remove_like(session: DatabaseSession, user_id: CurrentUserId, post_id: UUID) -> Post:
     service.remove_like(session, user_id, post_id)
-    return queries.get_post(session, user_id, post_id)
+    return queries.load_post(session, user_id, post_id)
 
 
 @router.get("/points/{point_id}/posts")

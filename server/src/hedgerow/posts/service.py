@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, select, union
+from sqlalchemy import bindparam, delete, select, union
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
@@ -27,22 +27,29 @@ from hedgerow.posts.schemas import PostCreate
 from hedgerow.posts.spots import create_spot
 from hedgerow.sync.revisions import lock_owners
 
+LOCK_POST = select(PostRecord.id).filter_by(id=bindparam("post_id")).with_for_update()
+INSERT_LIKE = insert(LikeRecord).on_duplicate_key_update(user_id=LikeRecord.user_id)
+DELETE_LIKE = delete(LikeRecord).filter_by(
+    post_id=bindparam("post_id"), user_id=bindparam("user_id")
+)
+
 
 def create_post(session: Session, user_id: UUID, body: PostCreate) -> None:
     if claim_id(session, PostRecord, body.id, user_id, body.model_dump_json()):
         return
-    point = lock_point(session, user_id, _resolve_point_id(session, user_id, body), Role.EDITOR)
+    point_id = _resolve_point_id(session, user_id, body)
+    owner_id = lock_point(session, user_id, point_id, Role.EDITOR)
     post = PostRecord(
         id=body.id,
         author_id=user_id,
-        point_id=point.id,
-        point_owner_id=point.owner_id,
+        point_id=point_id,
+        point_owner_id=owner_id,
         caption=body.caption,
     )
     session.add(post)
     selection = MediaSelection("mediaIds", body.media_ids, [MediaKind.IMAGE, MediaKind.VIDEO])
     replace_references(
-        session, user_id, MediaHolder(HolderType.POST, post.id, point.id), [selection]
+        session, user_id, MediaHolder(HolderType.POST, post.id, point_id), [selection]
     )
     publish_post_change(session, post)
 
@@ -75,14 +82,13 @@ def remove_author(session: Session, user_id: UUID, *, keep_posts: bool) -> None:
 
 def add_like(session: Session, user_id: UUID, post_id: UUID) -> None:
     post = lock_post(session, user_id, post_id)
-    like = insert(LikeRecord).values(post_id=post_id, user_id=user_id)
-    session.execute(like.on_duplicate_key_update(user_id=user_id))
+    session.connection().execute(INSERT_LIKE, {"post_id": post_id, "user_id": user_id})
     publish_post_change(session, post)
 
 
 def remove_like(session: Session, user_id: UUID, post_id: UUID) -> None:
     post = lock_post(session, user_id, post_id)
-    session.execute(delete(LikeRecord).filter_by(post_id=post_id, user_id=user_id))
+    session.connection().execute(DELETE_LIKE, {"post_id": post_id, "user_id": user_id})
     publish_post_change(session, post)
 
 
@@ -91,7 +97,7 @@ def lock_post(session: Session, user_id: UUID, post_id: UUID) -> PostRecord:
 
     It takes no owner lock, so that likes and comments do not queue behind the farm's edits.
     """
-    session.execute(select(PostRecord.id).where(PostRecord.id == post_id).with_for_update())
+    session.connection().execute(LOCK_POST, {"post_id": post_id})
     return require_post(session, user_id, post_id)
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select, union_all
 from sqlalchemy.orm import Session
 
 from hedgerow.core.errors import NotFoundError
@@ -10,13 +10,24 @@ from hedgerow.tracks.schemas import Track, TrackPage, TrackPoint, TrackPointPage
 
 POINT_PAGE_SIZE = 5000
 
+OWN_TRACK = select(TrackRecord).filter_by(id=bindparam("track_id"), owner_id=bindparam("user_id"))
+LOCK_OWN_TRACK = OWN_TRACK.with_for_update()
+
+SEQ = TrackPointRecord.seq
+TRACK_POINTS = select(TrackPointRecord).filter_by(track_id=bindparam("track_id"))
+POINTS_AROUND = union_all(
+    TRACK_POINTS.where(bindparam("first_seq") > SEQ).order_by(SEQ.desc()).limit(1),
+    TRACK_POINTS.where(SEQ.between(bindparam("first_seq"), bindparam("last_seq"))),
+    TRACK_POINTS.where(bindparam("last_seq") < SEQ).order_by(SEQ).limit(1),
+)
+
 
 def require_track(
     session: Session, user_id: UUID, track_id: UUID, *, is_locked: bool = False
 ) -> TrackRecord:
     """Tracks are private, so another user's track is 404."""
-    statement = select(TrackRecord).filter_by(id=track_id, owner_id=user_id)
-    track = session.scalar(statement.with_for_update() if is_locked else statement)
+    statement = LOCK_OWN_TRACK if is_locked else OWN_TRACK
+    track = session.scalar(statement, {"track_id": track_id, "user_id": user_id})
     if track is None:
         raise NotFoundError(f"Track {track_id} does not exist.")
     return track
@@ -49,14 +60,6 @@ def list_points_around(
     session: Session, track_id: UUID, first_seq: int, last_seq: int
 ) -> list[TrackPoint]:
     """Return the points from `first_seq` to `last_seq`, and the nearest one on each side."""
-    points, seq = select_points(track_id), TrackPointRecord.seq
-    statements = [
-        points.where(seq < first_seq).order_by(seq.desc()).limit(1),
-        points.where(seq.between(first_seq, last_seq)),
-        points.where(seq > last_seq).order_by(seq).limit(1),
-    ]
-    return [
-        TrackPoint.model_validate(point)
-        for statement in statements
-        for point in session.scalars(statement)
-    ]
+    parameters = {"track_id": track_id, "first_seq": first_seq, "last_seq": last_seq}
+    rows = session.connection().execute(POINTS_AROUND, parameters)
+    return [TrackPoint.model_validate(row._asdict()) for row in rows]

@@ -11,6 +11,8 @@ from hedgerow.tracks.models import TrackPointRecord, TrackRecord, TrackState
 from hedgerow.tracks.queries import list_points_around, require_track
 from hedgerow.tracks.schemas import TrackCreate, TrackPoint, TrackUpdate
 
+INSERT_TRACK_POINTS = insert(TrackPointRecord)
+
 
 def create_track(session: Session, user_id: UUID, body: TrackCreate) -> TrackRecord:
     if track := claim_id(session, TrackRecord, body.id, user_id, body.model_dump_json()):
@@ -56,7 +58,7 @@ def add_points(
     new_points = [points_by_seq[seq] for seq in sorted(new_seqs)]
     if new_points:
         rows = [{"track_id": track_id, **point.model_dump(by_alias=False)} for point in new_points]
-        session.execute(insert(TrackPointRecord), rows)
+        session.connection().execute(INSERT_TRACK_POINTS, rows)
         added_m = measure_distance(stored_points + new_points) - measure_distance(stored_points)
         track.distance_m = max(0.0, track.distance_m + added_m)
         track.point_count += len(new_points)
