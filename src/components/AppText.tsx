@@ -15,6 +15,9 @@ export function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
+  maxFontSizeMultiplier = variant === 'sheetTitle'
+    ? TITLE_MAX_FONT_SCALE
+    : undefined,
   style,
   'aria-live': liveRegion,
   ...textProps
@@ -24,9 +27,7 @@ export function AppText({
     <Text
       // Unlike View, Text does not translate aria-live.
       accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
-      maxFontSizeMultiplier={
-        variant === 'sheetTitle' ? TITLE_MAX_FONT_SCALE : undefined
-      }
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[
         typography[variant],

@@ -5,16 +5,12 @@ import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {PressableSurface} from '../../components/PressableSurface';
 import {useMapActions, useMapState} from '../../hooks/useMap';
-import {
-  BAR_MAX_FONT_SCALE,
-  radius,
-  shadows,
-  sizes,
-  spacing,
-} from '../../styles/theme';
+import {radius, shadows, sizes, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/themeContext';
 
 const LABEL = 'Search points and places';
+/** The largest scale at which LABEL fits a screen 320 points wide. */
+const LABEL_MAX_FONT_SCALE = 1.2;
 
 /** Opens the search screen, and names the search marker while there is one. */
 export function MapSearchBar() {
@@ -32,7 +28,7 @@ export function MapSearchBar() {
         <AppText
           color={markerName ? 'text' : 'textSecondary'}
           numberOfLines={1}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
           style={styles.label}>
           {markerName ?? LABEL}
         </AppText>
