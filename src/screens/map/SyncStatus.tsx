@@ -2,6 +2,7 @@ import {ActivityIndicator, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {OfflineBanner} from '../../components/OfflineBanner';
+import {useMapState} from '../../hooks/useMap';
 import {usePointSyncStatus} from '../../hooks/usePoints';
 import {useIsOnline} from '../../hooks/useRuntime';
 import {getErrorMessage} from '../../services/api/errorMessages';
@@ -19,6 +20,11 @@ export function SyncBanner({offlineDetail}: SyncBannerProps) {
   const {colors} = useTheme();
   const isOnline = useIsOnline();
   const {isLoaded, hasSynced, error, syncPoints} = usePointSyncStatus();
+  const isSheetOpen = useMapState(state => state.sheet !== null);
+  if (!isOnline && isSheetOpen && hasSynced) {
+    // Above a sheet, a second line would cover the selection.
+    return <OfflineBanner detail="saved map" style={shadows.card} />;
+  }
   if (!isOnline) {
     const detail =
       isLoaded && !hasSynced
