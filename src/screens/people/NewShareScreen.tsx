@@ -4,12 +4,13 @@ import {ChoiceRow} from '../../components/ChoiceRow';
 import {ListRow} from '../../components/ListRow';
 import {QueryContent} from '../../components/QueryContent';
 import {FormScreen} from '../../components/FormScreen';
+import {useGroups} from '../../hooks/useGroups';
 import {usePoint} from '../../hooks/usePoints';
 import {useCreateShares, useShares} from '../../hooks/useShares';
 import type {AppScreenProps} from '../../types/navigation';
-import type {Grantee, ShareRole} from '../../types/people';
+import type {ShareRole} from '../../types/people';
 import {
-  findShare,
+  describeExistingAccess,
   ROLE_DESCRIPTIONS,
   ROLE_LABELS,
 } from '../../utils/people/shares';
@@ -67,21 +68,13 @@ export function NewShareScreen({
   const {isSelected, toggleId} = useSelection();
   const recipientsQuery = useShareRecipients();
   const {data: shares = []} = useShares();
+  const {data: groups = []} = useGroups();
   const {mutate, isPending, error} = useCreateShares();
   const newShares = (recipientsQuery.data ?? [])
     .filter(({id}) => isSelected(id))
     .map(({grantee}) => ({...grantee, role, pointId}));
   const createShares = () =>
     mutate(newShares, {onSuccess: () => navigation.goBack()});
-
-  function describeExistingShare(grantee: Grantee): string | undefined {
-    const share =
-      findShare(shares, grantee, pointId) ?? findShare(shares, grantee, null);
-    return (
-      share &&
-      `Already ${share.role} of ${share.pointId ? 'this point' : 'all your points'}`
-    );
-  }
 
   return (
     <FormScreen
@@ -118,7 +111,12 @@ export function NewShareScreen({
                     key={id}
                     role="checkbox"
                     title={name}
-                    subtitle={describeExistingShare(grantee)}
+                    subtitle={describeExistingAccess(
+                      shares,
+                      groups,
+                      grantee,
+                      pointId,
+                    )}
                     leading={avatar}
                     isChecked={isSelected(id)}
                     onPress={() => toggleId(id)}

@@ -75,3 +75,25 @@ export function describeGrants(grants: Share[]): string | undefined {
   }
   return grants.length > 0 ? 'Can see some of your points' : undefined;
 }
+
+/** Describes the grantee's highest role on one point, or on all points when `pointId` is null. */
+export function describeExistingAccess(
+  shares: Share[],
+  groups: Group[],
+  grantee: Grantee,
+  pointId: string | null,
+): string | undefined {
+  const grants = (
+    grantee.granteeUserId
+      ? listUserGrants(shares, groups, grantee.granteeUserId)
+      : shares.filter(share => isGrantedTo(share, grantee))
+  ).filter(share => share.pointId === null || share.pointId === pointId);
+  const grant = grants.find(({role}) => role === 'editor') ?? grants[0];
+  if (!grant) {
+    return undefined;
+  }
+  const text = `Already ${grant.role} of ${grant.pointId ? 'this point' : 'all your points'}`;
+  return isGrantedTo(grant, grantee)
+    ? text
+    : `${text}, through ${getGranteeName(grant)}`;
+}
