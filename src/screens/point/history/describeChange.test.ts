@@ -34,3 +34,24 @@ test('a changed boundary has both sizes', () => {
     newText: '3.42 ha',
   });
 });
+
+test.each([
+  ['1', '1', null, '1 photo replaced'],
+  ['3', '3', null, 'One or more of 3 photos replaced'],
+  ['1', '2', '1 photo', '2 photos'],
+])(
+  'a change from %s to %s photos is described',
+  (oldValue, newValue, oldText, newText) => {
+    const change = {
+      kind: 'field_changed',
+      fieldType: 'image',
+      oldValue,
+      newValue,
+    };
+
+    expect(describeChange(change, formatters)).toMatchObject({
+      oldText,
+      newText,
+    });
+  },
+);

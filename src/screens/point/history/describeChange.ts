@@ -60,6 +60,15 @@ export function describeChange(
     case 'field_renamed':
       return {title: 'Item renamed', oldText: oldValue, newText: newValue};
     case 'field_changed':
+      // Media values are counts, so equal values do not say how many were replaced.
+      if (!hasStoredValue(fieldType) && oldValue === newValue) {
+        const prefix = newValue === '1' ? '' : 'One or more of ';
+        return {
+          title: `${label} changed`,
+          oldText: null,
+          newText: `${prefix}${formatValue(newValue)} replaced`,
+        };
+      }
       return {
         title: `${label} changed`,
         oldText: formatValue(oldValue),
