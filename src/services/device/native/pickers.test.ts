@@ -1,4 +1,5 @@
 import {getDocumentAsync} from 'expo-document-picker';
+import {File, Paths} from 'expo-file-system';
 import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {request} from 'react-native-permissions';
@@ -53,6 +54,35 @@ test.each([
     mediaType: 'mixed',
     selectionLimit: 3,
   });
+});
+
+function writeCacheFile(fileName) {
+  const file = new File(Paths.cache, fileName);
+  file.write('content');
+  return file;
+}
+
+test("a pick removes only the picker's unused copies from the cache", async () => {
+  const pickedFile = writeCacheFile('rn_image_picker_lib_temp_1.mp4');
+  const unusedCopy = writeCacheFile('rn_image_picker_lib_temp_2.mp4');
+  const otherFile = writeCacheFile('compressed.mp4');
+  launchImageLibrary.mockResolvedValue({assets: [{uri: pickedFile.uri}]});
+
+  await nativePickers.pickMedia(['video'], 1);
+
+  expect(unusedCopy.exists).toBe(false);
+  expect([pickedFile.exists, otherFile.exists]).toEqual([true, true]);
+});
+
+test("a pick keeps an earlier pick's file that is not moved yet", async () => {
+  const earlierFile = writeCacheFile('rn_image_picker_lib_temp_3.mp4');
+  launchImageLibrary.mockResolvedValue({assets: [{uri: earlierFile.uri}]});
+  await nativePickers.pickMedia(['video'], 1);
+  launchImageLibrary.mockResolvedValue({didCancel: true});
+
+  await nativePickers.pickMedia(['video'], 1);
+
+  expect(earlierFile.exists).toBe(true);
 });
 
 test('a document keeps its original name', async () => {
