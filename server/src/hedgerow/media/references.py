@@ -59,7 +59,7 @@ def replace_references(
         return
     media_by_id = _lock_media(session, old_ids.union(new_ids))
     usable_ids = {media.id for media in media_by_id.values() if media.owner_id == user_id}
-    if holder.point_id:
+    if holder.point_id and not usable_ids.issuperset(new_ids):
         usable_ids |= _get_referenced_ids(session, MediaReferenceRecord.point_id == holder.point_id)
     _check_selections(selections, media_by_id, usable_ids)
 

@@ -15,7 +15,7 @@ router = APIRouter(tags=["posts"])
 @router.post("/posts", status_code=201)
 def create_post(session: DatabaseSession, user_id: CurrentUserId, body: PostCreate) -> Post:
     service.create_post(session, user_id, body)
-    return queries.get_post(session, user_id, body.id)
+    return queries.load_post(session, user_id, body.id)
 
 
 @router.get("/posts")

@@ -36,6 +36,7 @@ DELETE_LIKE = delete(LikeRecord).filter_by(
 
 def create_post(session: Session, user_id: UUID, body: PostCreate) -> None:
     if claim_id(session, PostRecord, body.id, user_id, body.model_dump_json()):
+        require_post(session, user_id, body.id)  # The point may have been unshared since.
         return
     point_id = _resolve_point_id(session, user_id, body)
     owner_id = lock_point(session, user_id, point_id, Role.EDITOR)
