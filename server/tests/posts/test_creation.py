@@ -1,6 +1,14 @@
 import pytest
 
-from tests.factories import create_point, generate_id, read_error, read_field_errors, read_json
+from tests.factories import (
+    create_friendship,
+    create_point,
+    create_share,
+    generate_id,
+    read_error,
+    read_field_errors,
+    read_json,
+)
 from tests.media.samples import upload_document, upload_photo
 from tests.posts.factories import build_post, create_post, list_feed_ids, list_own_points
 from tests.processes import run_in_parallel
@@ -62,6 +70,17 @@ def test_late_retry_does_not_recreate_a_deleted_post(user):
     read_json(user.delete(f"/posts/{body['id']}"))
 
     assert read_error(user.post("/posts", json=body)) == (409, "id_conflict")
+
+
+def test_late_retry_does_not_reveal_a_point_that_was_unshared(team):
+    point = create_point(team.owner)
+    create_friendship(team.owner, team.stranger)
+    share = create_share(team.owner, team.stranger, role="editor", point=point)
+    body = build_post(team.stranger, point)
+    read_json(team.stranger.post("/posts", json=body))
+    read_json(team.owner.delete(f"/shares/{share['id']}"))
+
+    assert read_error(team.stranger.post("/posts", json=body)) == (404, "not_found")
 
 
 def test_missing_upload_rolls_back_the_spot_and_the_id(user):
