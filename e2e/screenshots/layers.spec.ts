@@ -7,17 +7,14 @@ import {
   setOpacity,
 } from '../support/layers';
 import {failRequests, goOffline, stallRequests} from '../support/network';
+import {getButton} from '../support/pointScreens';
 
 const TILE_ROUTE = '/dev/tiles/.+';
-
-function pressButton(page, name) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 async function openLayersSheet(openApp, user) {
   const page = await openApp(user);
   await expect(page.getByRole('img', {name: 'Long Meadow'})).toBeVisible();
-  await pressButton(page, 'Layers');
+  await getButton(page, 'Layers').click();
   return page;
 }
 
@@ -29,7 +26,7 @@ test('layers', async ({openApp, demo}) => {
   await captureState(page, 'layers/form-empty');
   const address = page.getByRole('textbox', {name: 'Tile address'});
   await address.fill('https://tiles.example/{quadkey}');
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await captureState(page, 'layers/form-invalid');
   await page.getByRole('textbox', {name: 'Name'}).fill('Soil types');
   await address.fill(getLayerTemplate('missing'));
@@ -38,7 +35,7 @@ test('layers', async ({openApp, demo}) => {
   await address.fill(getLayerTemplate('soil'));
   await expect(page.getByText('The address works')).toBeVisible();
   await captureState(page, 'layers/form-preview');
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
 
   await addLayer(page, {
     Name: 'Drone survey, May',
@@ -48,15 +45,15 @@ test('layers', async ({openApp, demo}) => {
   await setOpacity(page, 'Drone survey, May', 40);
   await captureState(page, 'layers/list');
 
-  await pressButton(page, 'More for Drone survey, May');
+  await getButton(page, 'More for Drone survey, May').click();
   await captureState(page, 'layers/menu');
   await page.getByRole('menuitem', {name: 'Delete'}).click();
   await captureState(page, 'layers/delete');
-  await pressButton(page, 'Cancel');
+  await getButton(page, 'Cancel').click();
 
   await page.getByRole('switch', {name: 'Show Soil types'}).click();
   await page.getByRole('radio', {name: 'Satellite'}).click();
-  await pressButton(page, 'Close');
+  await getButton(page, 'Close').click();
   await captureState(page, 'layers/satellite');
 
   await failRequests(page, TILE_ROUTE);
@@ -73,18 +70,18 @@ test('save offline', async ({openApp, demo}) => {
   });
   const visibilitySwitch = page.getByRole('switch', {name: 'Show Soil'});
   await visibilitySwitch.click();
-  await pressButton(page, 'Save offline');
+  await getButton(page, 'Save offline').click();
   await captureState(page, 'layers/save-offline-nothing');
-  await pressButton(page, 'OK');
+  await getButton(page, 'OK').click();
 
   await visibilitySwitch.click();
-  await pressButton(page, 'Save offline');
+  await getButton(page, 'Save offline').click();
   await captureState(page, 'layers/save-offline');
 
   const detailRoute = '/dev/tiles/soil/17/.+';
   await failRequests(page, detailRoute);
   const releaseRequests = await stallRequests(page, detailRoute);
-  await pressButton(page, 'Download');
+  await getButton(page, 'Download').click();
   await expect(page.getByText(/^[1-9]\d+ of /)).toBeVisible();
   await captureState(page, 'layers/save-offline-progress');
 

@@ -1,6 +1,6 @@
 import {buildField, createArea, createUser} from '../../dev/testing/seeding';
-import {captureState} from '../support/captureState';
-import {expect, server, test} from '../support/fixtures';
+import {captureState, captureWithText} from '../support/captureState';
+import {server, test} from '../support/fixtures';
 import {failRequests, goOffline, stallRequests} from '../support/network';
 
 async function openSearch(page) {
@@ -8,33 +8,26 @@ async function openSearch(page) {
   return page.getByRole('textbox', {name: /^Search/});
 }
 
-async function captureWithText(page, text, name) {
-  await expect(
-    page.getByText(text).filter({visible: true}).first(),
-  ).toBeVisible();
-  await captureState(page, `search/${name}`);
-}
-
 test('point search', async ({openApp, demo}) => {
   const page = await openApp(demo.owner);
   const input = await openSearch(page);
-  await captureWithText(page, 'Ash Ground', 'points');
+  await captureWithText(page, 'Ash Ground', 'search/points');
 
   await input.fill('gate');
-  await captureWithText(page, 'Notes: ', 'points-matches');
+  await captureWithText(page, 'Notes: ', 'search/points-matches');
 
   await input.fill('vineyard');
-  await captureWithText(page, 'No points found', 'points-none');
+  await captureWithText(page, 'No points found', 'search/points-none');
 
   await input.fill('52.41, 4.97');
-  await captureWithText(page, 'Go to', 'coordinates');
+  await captureWithText(page, 'Go to', 'search/coordinates');
 
   await goOffline(page);
   await input.fill('meadow');
-  await captureWithText(page, /^Offline/, 'points-offline');
+  await captureWithText(page, /^Offline/, 'search/points-offline');
 
   await page.getByRole('button', {name: /^Long Meadow/}).click();
-  await captureWithText(page, 'Soil moisture', 'point-chosen');
+  await captureWithText(page, 'Soil moisture', 'search/point-chosen');
 });
 
 test('point search of a new account', async ({openApp}) => {
@@ -49,7 +42,7 @@ test('point search of a new account', async ({openApp}) => {
   await captureState(page, 'search/points-loading');
 
   releaseRequests();
-  await captureWithText(page, 'will be listed here', 'points-empty');
+  await captureWithText(page, 'will be listed here', 'search/points-empty');
 
   await createArea(user, {
     name: 'The long wet meadow below the old mill race, between the railway and the heronry',
@@ -62,14 +55,14 @@ test('point search of a new account', async ({openApp}) => {
     ],
   });
   await input.fill('ditch');
-  await captureWithText(page, 'Notes: ', 'points-long-text');
+  await captureWithText(page, 'Notes: ', 'search/points-long-text');
 });
 
 test('place search', async ({openApp, demo}) => {
   const page = await openApp(demo.owner);
   const input = await openSearch(page);
   await page.getByRole('tab', {name: 'Places'}).click();
-  await captureWithText(page, 'Find a town', 'places');
+  await captureWithText(page, 'Find a town', 'search/places');
 
   const releaseRequests = await stallRequests(page, '/places/search');
   await input.fill('bir');
@@ -77,25 +70,25 @@ test('place search', async ({openApp, demo}) => {
   releaseRequests();
 
   await input.fill('xyzzy');
-  await captureWithText(page, 'No places found', 'places-none');
+  await captureWithText(page, 'No places found', 'search/places-none');
 
   const stopFailing = await failRequests(page, '/places/search');
   await input.fill('york');
-  await captureWithText(page, 'Retry', 'places-error');
+  await captureWithText(page, 'Retry', 'search/places-error');
   await stopFailing();
 
   await input.fill('san');
-  await captureWithText(page, 'Santiago', 'places-matches');
+  await captureWithText(page, 'Santiago', 'search/places-matches');
 
   await page
     .getByRole('button', {name: /^Santiago/})
     .first()
     .click();
-  await captureWithText(page, 'Santiago', 'place-chosen');
+  await captureWithText(page, 'Santiago', 'search/place-chosen');
 
   await goOffline(page);
   await openSearch(page);
   await page.getByRole('tab', {name: 'Places'}).click();
   await input.fill('leeds');
-  await captureWithText(page, 'No connection', 'places-offline');
+  await captureWithText(page, 'No connection', 'search/places-offline');
 });

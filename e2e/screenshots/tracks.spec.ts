@@ -1,6 +1,6 @@
 import {createUser} from '../../dev/testing/seeding';
 import {createServerTrack} from '../../dev/testing/tracks';
-import {captureState} from '../support/captureState';
+import {captureState, captureWithText} from '../support/captureState';
 import {server, test} from '../support/fixtures';
 import {
   failRequests,
@@ -20,21 +20,15 @@ import {
 const LONG_NAME =
   'Down the old mill race, round the church and behind the barn';
 
-/** Waits for `text`, then captures the state. */
-async function captureText(page, text, name) {
-  await page.getByText(text).filter({visible: true}).first().waitFor();
-  await captureState(page, `tracks/${name}`);
-}
-
 test('location', async ({openApp, demo}) => {
   const page = await openApp(demo.owner);
   await getButton(page, 'Locate me').click();
-  await captureText(page, '±4 m', 'located');
+  await captureWithText(page, '±4 m', 'tracks/located');
   await page.evaluate(() =>
     window.previewLocation.moveTo({lat: 52.2147, lng: -0.6128}),
   );
   await openPointSheet(page, 'Long Meadow');
-  await captureText(page, /^\d+ m [NESW]+$/, 'direction');
+  await captureWithText(page, /^\d+ m [NESW]+$/, 'tracks/direction');
   await getButton(page, 'Close').click();
 
   for (const [mode, title, cancelLabel] of [
@@ -44,7 +38,7 @@ test('location', async ({openApp, demo}) => {
   ]) {
     await setLocationMode(page, mode);
     await getButton(page, 'Locate me').click();
-    await captureText(page, title, `location-${mode}`);
+    await captureWithText(page, title, `tracks/location-${mode}`);
     await getButton(page, cancelLabel).click();
   }
 });
@@ -52,32 +46,40 @@ test('location', async ({openApp, demo}) => {
 test('recording', async ({openApp, demo}) => {
   const page = await openApp(demo.editor);
   await getButton(page, 'Track').click();
-  await captureText(page, 'Keep recording in your pocket', 'always');
+  await captureWithText(page, 'Keep recording in your pocket', 'tracks/always');
   await getButton(page, 'Continue').click();
   await simulateWalk(page, {distanceM: 420, bearing: 35, meander: 55});
-  await captureText(page, 'Recording', 'recording');
+  await captureWithText(page, 'Recording', 'tracks/recording');
   await goOffline(page);
-  await captureText(page, 'saved on this phone', 'recording-offline');
+  await captureWithText(
+    page,
+    'saved on this phone',
+    'tracks/recording-offline',
+  );
   await getButton(page, 'Show map tools').click();
-  await captureText(page, 'Locate me', 'recording-collapsed');
+  await captureWithText(page, 'Locate me', 'tracks/recording-collapsed');
   await page.getByRole('tab', {name: 'Profile'}).click();
-  await captureText(page, 'Recording', 'recording-indicator');
+  await captureWithText(page, 'Recording', 'tracks/recording-indicator');
 
   await setLocationMode(page, 'denied');
   await page.getByRole('button', {name: /Show track/}).click();
-  await captureText(page, 'Precise location was turned off', 'revoked');
+  await captureWithText(
+    page,
+    'Precise location was turned off',
+    'tracks/revoked',
+  );
   await getButton(page, 'Discard track').click();
-  await captureText(page, 'Discard this track?', 'discard');
+  await captureWithText(page, 'Discard this track?', 'tracks/discard');
   await getButton(page, 'Keep track').click();
   await getButton(page, 'Stop').click();
-  await captureText(page, 'Save track', 'name');
+  await captureWithText(page, 'Save track', 'tracks/name');
 });
 
 test('no signal and an interruption', async ({openApp}) => {
   const page = await openApp(await createUser(server, 'Oak Farm'));
   await setLocationMode(page, 'noSignal');
   await startTracking(page);
-  await captureText(page, 'Waiting for GPS', 'waiting');
+  await captureWithText(page, 'Waiting for GPS', 'tracks/waiting');
   await page.getByText('Location unavailable').waitFor({timeout: 35_000});
   await captureState(page, 'tracks/no-signal');
 
@@ -86,7 +88,7 @@ test('no signal and an interruption', async ({openApp}) => {
   // The preview writes SQLite to IndexedDB shortly after each change.
   await page.waitForTimeout(1000);
   await page.reload();
-  await captureText(page, 'Recording stopped', 'interrupted');
+  await captureWithText(page, 'Recording stopped', 'tracks/interrupted');
 });
 
 test('nothing to save and a full disk', async ({openApp}) => {
@@ -94,7 +96,7 @@ test('nothing to save and a full disk', async ({openApp}) => {
   await setLocationMode(page, 'noSignal');
   await startTracking(page);
   await getButton(page, 'Stop').click();
-  await captureText(page, 'Nothing to save', 'nothing-to-save');
+  await captureWithText(page, 'Nothing to save', 'tracks/nothing-to-save');
   await getButton(page, 'Keep track').click();
   await getButton(page, 'Resume').click();
   await getButton(page, 'Pause').waitFor();
@@ -109,32 +111,32 @@ test('nothing to save and a full disk', async ({openApp}) => {
     location.position = null;
     await delivery;
   });
-  await captureText(page, 'Free up storage', 'disk-full');
+  await captureWithText(page, 'Free up storage', 'tracks/disk-full');
 });
 
 test('list and detail', async ({openApp, demo}) => {
   const page = await openApp(demo.owner);
   await openTracksTab(page);
-  await captureText(page, 'Hedge survey', 'list');
+  await captureWithText(page, 'Hedge survey', 'tracks/list');
   const releaseRoute = await stallRequests(page, '/tracks/*/points');
   await page.getByText('Hedge survey').click();
-  await captureText(page, 'Average', 'detail-loading');
+  await captureWithText(page, 'Average', 'tracks/detail-loading');
   releaseRoute();
   await page.getByRole('img', {name: 'Finish'}).waitFor();
   await captureState(page, 'tracks/detail');
   await page.getByRole('button', {name: /^Options for Hedge/}).click();
   await page.getByRole('menuitem', {name: 'Rename'}).click();
-  await captureText(page, 'Rename track', 'rename');
+  await captureWithText(page, 'Rename track', 'tracks/rename');
   await getButton(page, 'Cancel').click();
   await page.getByRole('button', {name: /^Options for Hedge/}).click();
   await page.getByRole('menuitem', {name: 'Delete'}).click();
-  await captureText(page, 'deleted for good', 'delete');
+  await captureWithText(page, 'deleted for good', 'tracks/delete');
   await getButton(page, 'Cancel').click();
 
   await getButton(page, 'Back').click();
   await goOffline(page);
   await page.getByText('Spraying').click();
-  await captureText(page, 'No connection', 'detail-offline');
+  await captureWithText(page, 'No connection', 'tracks/detail-offline');
 });
 
 test('loading, failure and empty list', async ({openApp}) => {
@@ -144,10 +146,10 @@ test('loading, failure and empty list', async ({openApp}) => {
   await openTracksTab(page);
   await captureState(page, 'tracks/list-loading');
   releaseList();
-  await captureText(page, "Couldn't load this", 'list-error');
+  await captureWithText(page, "Couldn't load this", 'tracks/list-error');
   await stopFailing();
   await getButton(page, 'Retry').click();
-  await captureText(page, 'No tracks', 'list-empty');
+  await captureWithText(page, 'No tracks', 'tracks/list-empty');
 });
 
 test('upload states', async ({openApp}) => {
@@ -163,14 +165,14 @@ test('upload states', async ({openApp}) => {
   await saveTrack(page, LONG_NAME);
   await getButton(page, 'Back').click();
   await openTracksTab(page);
-  await captureText(page, 'On this phone', 'list-offline');
+  await captureWithText(page, 'On this phone', 'tracks/list-offline');
 
   const error = {status: 503, code: 'service_unavailable'};
   await failRequests(page, 'POST /tracks/*/points', error);
   const releaseBatch = await stallRequests(page, 'POST /tracks/*/points');
   await goOnline(page);
-  await captureText(page, 'Uploading', 'list-uploading');
+  await captureWithText(page, 'Uploading', 'tracks/list-uploading');
   releaseBatch();
   await page.getByText(LONG_NAME).click();
-  await captureText(page, 'safe on your phone', 'detail-failed');
+  await captureWithText(page, 'safe on your phone', 'tracks/detail-failed');
 });

@@ -38,3 +38,9 @@ export async function captureState(page, name, subject?) {
   await page.setViewportSize(viewport);
   await page.waitForTimeout(TRANSITION_MS);
 }
+
+/** Waits for `text`, then captures the state. */
+export async function captureWithText(page, text, name) {
+  await page.getByText(text).filter({visible: true}).first().waitFor();
+  await captureState(page, name);
+}
