@@ -22,6 +22,9 @@ from hedgerow.sync.revisions import (
     replace_documents,
 )
 
+# With a longer list of ids MySQL scans the table, and waits for other owners' row locks.
+DELETE_BATCH_SIZE = 500
+
 INSERT_POINTS = insert(PointRecord)
 UPDATE_POINT = update(PointRecord).where(PointRecord.id == bindparam("point_id"))
 DELETE_POINTS = delete(PointRecord).where(PointRecord.id.in_(bindparam("point_ids")))
@@ -69,7 +72,7 @@ def delete_points(session: Session, owner_id: UUID, point_ids: Collection[UUID])
     replace_documents(session, revision, point_ids, document=None)
     # After the documents, as in a save: the opposite lock order deadlocks.
     remove_point_references(session, point_ids)
-    session.connection().execute(DELETE_POINTS, {"point_ids": list(point_ids)})
+    _delete_rows(session, point_ids)
 
 
 def delete_owner_points(session: Session, owner_id: UUID) -> None:
@@ -78,9 +81,15 @@ def delete_owner_points(session: Session, owner_id: UUID) -> None:
     delete_owner_documents(session, owner_id)
     is_owned = PointRecord.owner_id == owner_id
     remove_point_references(session, select(PointRecord.id).where(is_owned))
-    point_ids = session.scalars(select(PointRecord.id).where(is_owned)).all()
-    # A list of ids is deleted in key order, which makes the cascades read their tables in order.
-    session.connection().execute(DELETE_POINTS, {"point_ids": point_ids})
+    _delete_rows(session, session.scalars(select(PointRecord.id).where(is_owned)).all())
+
+
+def _delete_rows(session: Session, point_ids: Collection[UUID]) -> None:
+    # Key order makes the cascades read their tables in order.
+    sorted_ids = sorted(point_ids)
+    for start in range(0, len(sorted_ids), DELETE_BATCH_SIZE):
+        batch_ids = sorted_ids[start : start + DELETE_BATCH_SIZE]
+        session.connection().execute(DELETE_POINTS, {"point_ids": batch_ids})
 
 
 def _serialize_point(point: Point) -> bytes:
