@@ -23,8 +23,6 @@ def create_database_engine(database_url: str, isolation_level: str = "READ COMMI
         database_url,
         isolation_level=isolation_level,
         skip_autocommit_rollback=True,
-        # `Connection.close` already rolls an open transaction back.
-        pool_reset_on_return=None,
         pool_size=POOL_SIZE,
         max_overflow=POOL_OVERFLOW,
         pool_recycle=CONNECTION_LIFETIME_SECONDS,
