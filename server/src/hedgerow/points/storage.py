@@ -69,10 +69,13 @@ def delete_points(session: Session, owner_id: UUID, point_ids: Collection[UUID])
         return
     revision = increment_revision(session, owner_id)
     _publish_change(session, owner_id, set(point_ids))  # While single-point shares still exist.
-    replace_documents(session, revision, point_ids, document=None)
+    batches = _split_into_batches(point_ids)
+    for batch_ids in batches:
+        replace_documents(session, revision, batch_ids, document=None)
     # After the documents, as in a save: the opposite lock order deadlocks.
     remove_point_references(session, point_ids)
-    _delete_rows(session, point_ids)
+    for batch_ids in batches:
+        session.connection().execute(DELETE_POINTS, {"point_ids": batch_ids})
 
 
 def delete_owner_points(session: Session, owner_id: UUID) -> None:
@@ -81,15 +84,16 @@ def delete_owner_points(session: Session, owner_id: UUID) -> None:
     delete_owner_documents(session, owner_id)
     is_owned = PointRecord.owner_id == owner_id
     remove_point_references(session, select(PointRecord.id).where(is_owned))
-    _delete_rows(session, session.scalars(select(PointRecord.id).where(is_owned)).all())
+    point_ids = session.scalars(select(PointRecord.id).where(is_owned)).all()
+    for batch_ids in _split_into_batches(point_ids):
+        session.connection().execute(DELETE_POINTS, {"point_ids": batch_ids})
 
 
-def _delete_rows(session: Session, point_ids: Collection[UUID]) -> None:
+def _split_into_batches(point_ids: Collection[UUID]) -> list[list[UUID]]:
     # Key order makes the cascades read their tables in order.
     sorted_ids = sorted(point_ids)
-    for start in range(0, len(sorted_ids), DELETE_BATCH_SIZE):
-        batch_ids = sorted_ids[start : start + DELETE_BATCH_SIZE]
-        session.connection().execute(DELETE_POINTS, {"point_ids": batch_ids})
+    starts = range(0, len(sorted_ids), DELETE_BATCH_SIZE)
+    return [sorted_ids[start : start + DELETE_BATCH_SIZE] for start in starts]
 
 
 def _serialize_point(point: Point) -> bytes:
