@@ -1,7 +1,10 @@
 from functools import partial
 
 import pytest
+from sqlalchemy import select
 
+from hedgerow.points.models import PointFieldRecord
+from hedgerow.points.schemas import PointField
 from tests.factories import (
     build_field,
     build_polygon,
@@ -131,3 +134,14 @@ def test_single_point_grantee_hears_only_of_that_point(team, events):
 
     team.owner.delete(f"/points/{shared_point['id']}")
     assert events.get_types(team.stranger) == ["points_changed"]
+
+
+def test_field_rows_match_the_saved_document(user, point, resources):
+    changes = {"fields": [build_field("D")], "deletedFieldIds": [point["fields"][0]["id"]]}
+    saved_point = read_json(update_point(user, point, **changes))
+
+    with resources.begin_session() as session:
+        records = session.scalars(select(PointFieldRecord).order_by(PointFieldRecord.position))
+        fields = [PointField.model_validate(record).model_dump(mode="json") for record in records]
+
+    assert fields == saved_point["fields"]

@@ -33,6 +33,8 @@ class PointRecord(Base):
 
 
 class PointFieldRecord(Base):
+    """With `PointRecord`, the source of a point's document, which is what the routes read."""
+
     __tablename__ = "point_fields"
 
     point_id: Mapped[UUID] = mapped_column(
