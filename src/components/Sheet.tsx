@@ -8,9 +8,6 @@ import {createThemedStyles} from '../styles/themeContext';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
-/** A larger title would fill a half-open sheet. */
-const TITLE_MAX_FONT_SCALE = 1.5;
-
 interface SheetProps extends BottomSheetProps {
   onClose(): void;
 }
@@ -48,11 +45,7 @@ export function SheetHeader({title, onClose}: SheetHeaderProps) {
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <AppText
-        role="heading"
-        variant="sheetTitle"
-        maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
-        style={styles.title}>
+      <AppText role="heading" variant="sheetTitle" style={styles.title}>
         {title}
       </AppText>
       <IconButton
