@@ -12,3 +12,8 @@ div:has(+ div + input[role='switch']) {
 textarea {
   field-sizing: content;
 }
+
+/* Dragging the map selects no text, as on a phone. */
+#root {
+  user-select: none;
+}

@@ -23,7 +23,11 @@ export function scalePageText(systemScale) {
     return Infinity;
   }
 
-  const texts = [...document.querySelectorAll('[dir=auto], input, textarea')];
+  const texts = [
+    ...document.querySelectorAll(
+      '[dir=auto], [dir=auto] span, input, textarea',
+    ),
+  ];
   const changes = texts.map(element => {
     const scale = Math.min(systemScale, findScaleLimit(element));
     const {fontSize, lineHeight} = getComputedStyle(element);

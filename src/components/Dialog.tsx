@@ -10,11 +10,19 @@ interface DialogProps {
   title: string;
   message?: string;
   onDismiss(): void;
-  children: ReactNode;
+  children?: ReactNode;
+  /** Buttons that stay in view while the rest scrolls. A form scrolls its buttons as `children`, to leave room for the keyboard. */
+  actions?: ReactNode;
 }
 
 /** A card over a scrim that fills its parent. */
-export function DialogCard({title, message, onDismiss, children}: DialogProps) {
+export function DialogCard({
+  title,
+  message,
+  onDismiss,
+  children,
+  actions,
+}: DialogProps) {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   const margins = {
@@ -39,6 +47,8 @@ export function DialogCard({title, message, onDismiss, children}: DialogProps) {
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          persistentScrollbar
+          style={styles.body}
           contentContainerStyle={styles.content}>
           <View style={styles.texts}>
             <AppText role="heading" variant="sheetTitle">
@@ -50,6 +60,14 @@ export function DialogCard({title, message, onDismiss, children}: DialogProps) {
           </View>
           {children}
         </ScrollView>
+        {actions && (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.actions}>
+            {actions}
+          </ScrollView>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -83,6 +101,14 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
+  // The body shrinks to one line of its title before the actions shrink.
+  body: {flexShrink: 1000, minHeight: 64},
   content: {padding: 20, paddingBottom: spacing.lg, gap: spacing.md},
+  actions: {
+    paddingHorizontal: 20,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+    gap: spacing.md,
+  },
   texts: {gap: spacing.sm, marginBottom: spacing.xs},
 }));

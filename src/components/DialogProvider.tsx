@@ -74,22 +74,28 @@ export function DialogProvider({children}: {children: ReactNode}) {
         <DialogCard
           title={dialog.title}
           message={dialog.message}
-          onDismiss={cancelDialog}>
-          {dialog.options.map(({label, icon, variant = 'outline'}, index) => (
-            <Button
-              key={index}
-              label={label}
-              icon={icon}
-              variant={variant}
-              onPress={() => dialog.close(index)}
-            />
-          ))}
-          <Button
-            label={dialog.cancelLabel ?? 'Cancel'}
-            variant="text"
-            onPress={cancelDialog}
-          />
-        </DialogCard>
+          onDismiss={cancelDialog}
+          actions={
+            <>
+              {dialog.options.map(
+                ({label, icon, variant = 'outline'}, index) => (
+                  <Button
+                    key={index}
+                    label={label}
+                    icon={icon}
+                    variant={variant}
+                    onPress={() => dialog.close(index)}
+                  />
+                ),
+              )}
+              <Button
+                label={dialog.cancelLabel ?? 'Cancel'}
+                variant="text"
+                onPress={cancelDialog}
+              />
+            </>
+          }
+        />
       )}
     </DialogsContext>
   );

@@ -62,7 +62,31 @@ function DownloadDialog({
     <Dialog
       title="Save this view offline"
       message={isIdle ? summary : undefined}
-      onDismiss={onClose}>
+      onDismiss={onClose}
+      actions={
+        <>
+          {' '}
+          {isPending ? (
+            <>
+              <ProgressBar
+                accessibilityLabel="Saving tiles"
+                fraction={finishedCount / layerTiles.length}
+              />
+              <AppText variant="labelStrong" isCentered>
+                {formatNumber(finishedCount)} of {tileCount}
+              </AppText>
+            </>
+          ) : (
+            <Button
+              label={error ? 'Retry' : 'Download'}
+              icon={error ? 'refresh' : 'download'}
+              isDisabled={!isOnline}
+              onPress={startDownload}
+            />
+          )}
+          <Button label="Cancel" variant="text" onPress={onClose} />
+        </>
+      }>
       {isIdle && isCapped && (
         <AppText variant="label" color="textSecondary">
           One download holds up to {formatNumber(MAX_SAVED_TILE_COUNT)} tiles.
@@ -77,25 +101,6 @@ function DownloadDialog({
           tone="error"
         />
       )}
-      {isPending ? (
-        <>
-          <ProgressBar
-            accessibilityLabel="Saving tiles"
-            fraction={finishedCount / layerTiles.length}
-          />
-          <AppText variant="labelStrong" isCentered>
-            {formatNumber(finishedCount)} of {tileCount}
-          </AppText>
-        </>
-      ) : (
-        <Button
-          label={error ? 'Retry' : 'Download'}
-          icon={error ? 'refresh' : 'download'}
-          isDisabled={!isOnline}
-          onPress={startDownload}
-        />
-      )}
-      <Button label="Cancel" variant="text" onPress={onClose} />
     </Dialog>
   );
 }

@@ -64,7 +64,15 @@ export function ConflictDialog({
     <Dialog
       title="Changed by someone else"
       message={`${author} saved this ${currentPoint.kind} ${formatTimeAgo(currentPoint.updatedAt)}. ${overlap}`}
-      onDismiss={onCancel}>
+      onDismiss={onCancel}
+      actions={
+        <>
+          {' '}
+          <Button label="Overwrite" onPress={onOverwrite} />
+          <Button label="Reload" variant="outline" onPress={onReload} />
+          <Button label="Keep editing" variant="text" onPress={onCancel} />
+        </>
+      }>
       {conflicts.map((valueConflict, index) => (
         <ConflictCard key={index} {...valueConflict} />
       ))}
@@ -72,9 +80,6 @@ export function ConflictDialog({
         Overwrite saves your changes and keeps the rest of theirs. Reload
         discards your changes.
       </AppText>
-      <Button label="Overwrite" onPress={onOverwrite} />
-      <Button label="Reload" variant="outline" onPress={onReload} />
-      <Button label="Keep editing" variant="text" onPress={onCancel} />
     </Dialog>
   );
 }
